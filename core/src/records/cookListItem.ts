@@ -1,0 +1,20 @@
+import * as z from 'zod/mini';
+import { EPOCH, identifier, instant, servings, text } from './fields';
+
+/** Its id is the recipe's, so two phones that add one recipe make one row. */
+export const cookListFields = z.object({
+  recipeId: identifier,
+  /** Names the row when the recipe has left the catalog. */
+  title: text(200),
+  servings,
+  addedAt: instant,
+  deleted: z.boolean(),
+});
+
+export const cookListDefaults: z.infer<typeof cookListFields> = {
+  recipeId: '',
+  title: '',
+  servings: 2,
+  addedAt: EPOCH,
+  deleted: false,
+};

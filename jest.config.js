@@ -1,0 +1,24 @@
+const onNode = (name, options) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/${name}/**/*.test.ts`],
+  transform: { '\\.ts$': '<rootDir>/scripts/jest-esbuild.cjs' },
+  ...options,
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  rootDir: 'mobile',
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [onNode('core'), onNode('server'), onPhone('ios'), onPhone('android'), onNode('e2e')],
+};

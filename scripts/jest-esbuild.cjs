@@ -1,0 +1,18 @@
+const { transformSync } = require('esbuild');
+
+// Babel's React Native preset would slow the planner's tests several times over.
+module.exports = {
+  /**
+   * @param {string} source
+   * @param {string} sourcefile
+   */
+  process: (source, sourcefile) =>
+    transformSync(source, {
+      sourcefile,
+      loader: 'ts',
+      format: 'cjs',
+      target: 'node20',
+      sourcemap: 'inline',
+      supported: { 'dynamic-import': false },
+    }),
+};

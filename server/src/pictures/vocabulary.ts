@@ -1,0 +1,65 @@
+/** How a finished dish lies in its container. */
+export const FORMS = [
+  'pieces',
+  'stew',
+  'soup',
+  'smooth',
+  'mince',
+  'shredded',
+  'salad',
+  'rice',
+  'noodles',
+  'pasta',
+  'patties',
+  'balls',
+  'fillets',
+  'slices',
+  'skewers',
+  'rolls',
+  'dumplings',
+  'stuffed',
+  'bake',
+  'pie',
+  'wedges',
+  'squares',
+  'loaf',
+  'muffins',
+  'pancakes',
+  'omelette',
+  'eggs',
+  'rice-balls',
+  'wraps',
+  'sandwiches',
+  'porridge',
+] as const;
+export type Form = (typeof FORMS)[number];
+
+export const CONTAINERS = ['box', 'tub', 'bowl', 'dish', 'jar', 'bag'] as const;
+export type Container = (typeof CONTAINERS)[number];
+
+/** The shape that an ingredient is cut to. `hidden` melts into the dish. */
+export const CUTS = [
+  'whole',
+  'halves',
+  'wedges',
+  'chunks',
+  'dice',
+  'minced',
+  'slices',
+  'rounds',
+  'half-moons',
+  'rings',
+  'strips',
+  'sticks',
+  'lengths',
+  'shreds',
+  'grated',
+  'florets',
+  'torn',
+  'flakes',
+  'crumbled',
+  'mashed',
+  'garnish',
+  'hidden',
+] as const;
+export type Cut = (typeof CUTS)[number];
