@@ -10,5 +10,6 @@ export function applyChange<C extends Collection>(
   const stamps = { ...record?.stamps };
   const time = Math.max(now, ...Object.values(stamps).map((stamp) => (stamp?.[0] ?? 0) + 1));
   for (const field of Object.keys(set)) stamps[field] = [time, installId];
-  return { ...COLLECTIONS[collection].defaults, ...record, ...set, id, stamps } as UserRecord<C>;
+  const before: object = record ?? COLLECTIONS[collection].defaults;
+  return { ...before, ...set, id, stamps } as object as UserRecord<C>;
 }
