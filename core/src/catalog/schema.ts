@@ -88,6 +88,8 @@ export const recipeSchema = z.object({
   /** For a raw freezer kit, how to cook it through. */
   reheat: z.string(),
   tip: z.string(),
+  /** Written by a language model, and not tested in a kitchen. */
+  modelWritten: z.boolean(),
   sourceBookId: z.nullable(z.string()),
   publishedAt: day,
   ingredients: z.array(recipeIngredientSchema),
