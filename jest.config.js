@@ -12,7 +12,11 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest has no XMLHttpRequest, so the app reaches the real server through Node.
+    '^axios$': require.resolve('axios'),
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
   ],

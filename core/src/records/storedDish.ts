@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { TRAITS } from '../catalog/vocabulary';
 import { EPOCH, identifier, instant, servings, text, wholeNumber } from './fields';
 
 export const STORAGE_METHODS = ['fridge', 'freezer'] as const;
@@ -13,6 +14,7 @@ export const storedDishFields = z.object({
   title: text(200),
   servings,
   reheat: text(2000),
+  traits: z.array(z.enum(TRAITS)).check(z.maxLength(TRAITS.length)),
   fridgeDays: keepDays,
   freezerDays: z.nullable(keepDays),
   /** A raw freezer kit. */
@@ -34,6 +36,7 @@ export const storedDishDefaults: z.infer<typeof storedDishFields> = {
   title: '',
   servings: 2,
   reheat: '',
+  traits: [],
   fridgeDays: 0,
   freezerDays: null,
   raw: false,

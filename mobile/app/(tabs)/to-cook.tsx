@@ -1,0 +1,1 @@
+export { ToCookScreen as default } from '@/screens/ToCookScreen';

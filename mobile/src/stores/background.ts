@@ -1,0 +1,42 @@
+import { wantedReminders } from '@meal-prep/core/storage/reminders';
+import { onForeground } from '@/services/foreground';
+import { keepShellOffline } from '@/services/offlineShell';
+import { startCatalog } from './catalog';
+import { followOpenedNotices, renewNotices, setNotices } from './notices';
+import { useOwner } from './owner';
+import { askBilling } from './premium';
+import { profileOf } from './profile';
+import { useRecords } from './records';
+
+function scheduleReminders(): void {
+  const dishes = useRecords.getState()['stored-dishes'].values();
+  void setNotices('use-by', wantedReminders(dishes, profileOf().notifyHour, Date.now()));
+}
+
+const followDishes = (): (() => void) =>
+  useRecords.subscribe((now, before) => {
+    const changed =
+      now['stored-dishes'] !== before['stored-dishes'] ||
+      profileOf(now).notifyHour !== profileOf(before).notifyHour;
+    if (changed) scheduleReminders();
+  });
+
+function catchUp(): void {
+  scheduleReminders();
+  void renewNotices();
+  void askBilling('getEntitlement');
+}
+
+/** Starts what goes on behind the screens, once the user's data is open. Returns the way to stop. */
+export function startBackgroundWork(): () => void {
+  keepShellOffline();
+  catchUp();
+  const stops = [
+    startCatalog(),
+    followDishes(),
+    followOpenedNotices(),
+    onForeground(catchUp),
+    useOwner.subscribe(() => void askBilling('getEntitlement')),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
