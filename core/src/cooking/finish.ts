@@ -1,0 +1,40 @@
+import type { CookedDish } from '../storage/dishes';
+import { isInDoubt } from './chilling';
+import type { CookSession, Dish } from './session';
+import { doneAt, keptDishes, takenCount } from './steps';
+
+/** Every step was taken and has ended. */
+export const isCooked = (session: CookSession, now: number): boolean =>
+  takenCount(session) === session.plan.length &&
+  keptDishes(session).every(({ recipe }) => (doneAt(session, recipe.id) ?? Infinity) <= now);
+
+export const dishesInDoubt = (session: CookSession, now: number): Dish[] =>
+  session.dishes.filter((dish) => isInDoubt(session, dish, now));
+
+export const canFinish = (session: CookSession, now: number): boolean =>
+  session.state !== 'finished' &&
+  isCooked(session, now) &&
+  dishesInDoubt(session, now).length === 0;
+
+export const asCooked = (session: CookSession, { recipe, servings, method }: Dish): CookedDish => ({
+  sessionId: session.id,
+  recipe,
+  servings,
+  method,
+  cookedAt: doneAt(session, recipe.id) ?? session.startedAt,
+});
+
+export const dishesToStore = (session: CookSession): CookedDish[] =>
+  keptDishes(session)
+    .filter(({ status }) => status !== 'spoiled')
+    .map((dish) => asCooked(session, dish));
+
+/** Chill timers run on, because the dishes may still be cooling. */
+export const finishSession = (session: CookSession): CookSession => ({
+  ...session,
+  state: 'finished',
+  plan: session.plan.map((slot) => ({
+    ...slot,
+    timer: slot.timer && { ...slot.timer, dismissed: true },
+  })),
+});
