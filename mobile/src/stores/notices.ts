@@ -49,9 +49,12 @@ export async function renewNotices(): Promise<void> {
   await Promise.all([...wanted].map(([channel, notices]) => setNotices(channel, notices)));
 }
 
-/** Asks once a launch at most. Android reports "denied" before it has ever asked, so ask then too. */
-export async function askToNotify(): Promise<void> {
-  if (asked || (await reminders.permission()) === 'granted') return;
+/**
+ * Asks once a launch, unless the user asks for the question again. Android reports "denied"
+ * before it has ever asked, so that is no reason not to ask.
+ */
+export async function askToNotify({ again = false } = {}): Promise<void> {
+  if ((asked && !again) || (await reminders.permission()) === 'granted') return;
   asked = true;
   await reminders.requestPermission();
   await renewNotices();

@@ -9,6 +9,7 @@ import { create } from 'zustand';
 import { localBilling } from '@/services/billing';
 import { createOwnedValue } from './ownedValue';
 import { useOwner } from './owner';
+import { showToast } from './toast';
 
 /** The answer of the last check that succeeded. */
 export const entitlement = createOwnedValue('entitlement', entitlementSchema, NO_ENTITLEMENT);
@@ -48,4 +49,16 @@ export async function askBilling(
     usePremiumState.setState({ error: `The store could not be reached: ${cause}` });
     return null;
   }
+}
+
+export async function subscribe(): Promise<void> {
+  if (!(await askBilling('subscribe'))) return;
+  showPremiumPrompt(null);
+  showToast('Premium is on');
+}
+
+export async function restorePurchases(): Promise<void> {
+  const restored = await askBilling('restore');
+  if (restored)
+    showToast(restored.premium ? 'Premium restored' : 'No current membership was found');
 }

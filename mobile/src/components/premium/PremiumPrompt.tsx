@@ -5,8 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Group, GroupRow } from '@/components/ui/Group';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { askBilling, showPremiumPrompt, usePremiumState } from '@/stores/premium';
-import { showToast } from '@/stores/toast';
+import { showPremiumPrompt, subscribe, usePremiumState } from '@/stores/premium';
 
 export const NO_PAYMENT = 'Premium runs for one month. This version takes no payment.';
 
@@ -17,12 +16,6 @@ const REASONS: Record<Perk, string> = {
 };
 
 const close = (): void => showPremiumPrompt(null);
-
-export async function subscribe(): Promise<void> {
-  if (!(await askBilling('subscribe'))) return;
-  close();
-  showToast('Premium is on');
-}
 
 export function PremiumPrompt(): ReactElement | null {
   const { wanted, error } = usePremiumState();

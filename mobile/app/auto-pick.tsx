@@ -1,0 +1,1 @@
+export { AutoPickScreen as default } from '@/screens/AutoPickScreen';

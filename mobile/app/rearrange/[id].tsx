@@ -1,0 +1,1 @@
+export { RearrangeScreen as default } from '@/screens/RearrangeScreen';

@@ -1,0 +1,1 @@
+export { SavedRecipeScreen as default } from '@/screens/SavedRecipeScreen';
