@@ -51,13 +51,15 @@ export const manualItemSchema = z.pipe(
 export type ManualItemForm = z.input<typeof manualItemSchema>;
 export type ManualItem = z.output<typeof manualItemSchema>;
 
+export type PlacedItem = ManualItem & { ingredientId: string | null };
+
 const sameWords = (a: string, b: string): boolean =>
   a.normalize().toLowerCase() === b.normalize().toLowerCase();
 
 /** An item that is on the list already grows, or is wanted again if it was bought. */
 export function addManualChange(
   { items }: ShoppingState,
-  item: ManualItem & { ingredientId: string | null },
+  item: PlacedItem,
   newId: string
 ): ItemChange {
   const twin = [...items.values()].find(

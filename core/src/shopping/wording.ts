@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { formatAmount, type Measures } from '../amounts/format';
 import { roundQty } from '../amounts/scale';
 import { isBought, isShort, type Line, type ManualLine } from './lines';
@@ -12,8 +13,11 @@ export interface LineWording {
   hint: string;
 }
 
+/** A manual name is kept as typed. */
+export const lineName = (line: Line): string => (line.manual ? line.name : upperFirst(line.name));
+
 /** A manual amount is the user's own, so it is neither rounded nor converted. */
-export const manualAmount = ({ qty, unit }: Pick<ManualLine, 'qty' | 'unit'>): string =>
+const manualAmount = ({ qty, unit }: Pick<ManualLine, 'qty' | 'unit'>): string =>
   `${qty ?? ''} ${unit}`.trim();
 
 /** With a `recipeId`, the amount is that recipe's share and the hint gives the whole. */
@@ -33,7 +37,7 @@ export function wordLine(line: Line, measures: Measures, recipeId?: string): Lin
 function textLine(line: Line, measures: Measures): string {
   const { amount, more, hint } = wordLine(line, measures);
   const wanted = more || amount;
-  return `- ${line.name}${wanted && `: ${wanted}`}${hint && ` (${hint})`}`;
+  return `- ${lineName(line)}${wanted && `: ${wanted}`}${hint && ` (${hint})`}`;
 }
 
 /** What is left to buy, as plain text. Empty when nothing is. */

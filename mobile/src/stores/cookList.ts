@@ -1,7 +1,9 @@
 import { additionChanges, passesFreeLimit, type Addition } from '@meal-prep/core/cookList/cookList';
+import { removalChanges } from '@meal-prep/core/shopping/leaveCookList';
 import { requirePremium } from './premium';
 import { saveChanges, useRecords } from './records';
-import { showToast } from './toast';
+import { shoppingState } from './shoppingList';
+import { showToast, showUndo } from './toast';
 
 /** Adds all of them or, past the free limit, none. Returns whether it added. */
 export function addToCookList(additions: Addition[]): boolean {
@@ -20,5 +22,9 @@ export function setCookListServings(recipeId: string, servings: number): void {
 }
 
 export function removeFromCookList(recipeId: string): void {
-  void saveChanges([{ collection: 'cook-list', id: recipeId, set: { deleted: true } }]);
+  const undo = (): void =>
+    void saveChanges([{ collection: 'cook-list', id: recipeId, set: { deleted: false } }]);
+  void saveChanges(removalChanges(shoppingState(), recipeId)).then((stored) => {
+    if (stored) showUndo('Removed from To Cook', undo);
+  });
 }

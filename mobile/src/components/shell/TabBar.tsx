@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCookList } from '@/hooks/useCookList';
+import { useLeftToBuy } from '@/hooks/useShoppingList';
 import { colors, corners, fonts, MAX_CONTENT_WIDTH, space } from '@/theme';
 
 const TABS: { route: string; title: string; icon: IconName }[] = [
@@ -18,7 +19,10 @@ const TABS: { route: string; title: string; icon: IconName }[] = [
 type Props = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
 export function TabBar({ state, navigation, insets }: Props): ReactElement {
-  const counts: Partial<Record<string, number>> = { 'to-cook': useCookList().length };
+  const counts: Partial<Record<string, number>> = {
+    'to-cook': useCookList().length,
+    shopping: useLeftToBuy(),
+  };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, title, icon }) => {
