@@ -1,53 +1,67 @@
-import { isHandsOn } from '../catalog/vocabulary';
+import { oneAfterAnother, slotsAlone, slotsInTurn, withStandsInReach } from './alone';
 import { kitchenFor } from './kitchen';
-import { hasCycle, inWrittenOrder, stepFinder } from './steps';
-import type { Kitchen, Plan, PlanRecipe, Progress, Slot } from './types';
-import { washingAdvice } from './washing';
+import { NOT_STARTED, withoutDropped } from './progress';
+import { solve } from './search/solve';
+import { finish } from './slices';
+import { hasCycle } from './steps';
+import { toPlan } from './timeline';
+import type { Kitchen, Plan, PlanRecipe, Progress } from './types';
 
-export function planInTurn(recipes: PlanRecipe[], kitchen: Kitchen, progress?: Progress): Plan {
-  const slots: Slot[] = [...(progress?.started ?? [])];
-  let minutes = Math.max(progress?.nowMin ?? 0, ...slots.map((slot) => slot.slotEndMin));
-  for (const { id, steps } of recipes.map(inWrittenOrder))
-    for (const step of progress?.droppedRecipeIds?.includes(id) ? [] : steps)
-      if (!slots.some((slot) => slot.recipeId === id && slot.stepOrder === step.order))
-        slots.push({
-          recipeId: id,
-          stepOrder: step.order,
-          slotStartMin: minutes,
-          slotEndMin: (minutes += step.minutes),
-        });
-  const stepOf = stepFinder(recipes);
-  const unattended = slots.filter((slot) => !isHandsOn(stepOf(slot).kind));
-  const steps = slots.map((slot) => ({
-    ...slot,
-    parallel:
-      isHandsOn(stepOf(slot).kind) &&
-      unattended.some((o) => o.slotStartMin < slot.slotEndMin && slot.slotStartMin < o.slotEndMin),
-  }));
-  const { washes } = washingAdvice(recipes, kitchen, slots);
-  return {
-    steps,
-    minutes,
-    washes,
-    inTurn: true,
-    cyclicRecipeIds: recipes.filter(hasCycle).map(({ id }) => id),
-  };
+/** The search's allowance in units of its own effort, about 1,000 to a millisecond on Hermes. */
+const budgetFor = (recipes: PlanRecipe[]): number => (recipes.length <= 6 ? 1_500_000 : 6_000_000);
+
+/** One recipe after another. With `progress`, what is left is planned from what has happened. */
+export function planInTurn(
+  allRecipes: PlanRecipe[],
+  kitchen: Kitchen,
+  progress = NOT_STARTED
+): Plan {
+  const session = withoutDropped(allRecipes, progress);
+  return toPlan(allRecipes, kitchen, slotsInTurn(session.recipes, session.progress), true);
 }
 
+/** A recipe's own best plan, whose minutes are its `totalMin`. */
 export const planAlone = (recipe: PlanRecipe): Plan => planInTurn([recipe], kitchenFor([recipe]));
 
-export const planMerged = (recipes: PlanRecipe[], kitchen: Kitchen, progress?: Progress): Plan =>
-  planInTurn(recipes, kitchen, progress);
-
-export const estimateMerged = (recipes: PlanRecipe[], kitchen: Kitchen): Plan =>
-  planInTurn(recipes, kitchen);
-
-export function* planMergedInSlices(
-  recipes: PlanRecipe[],
+function* mergeInSlices(
+  allRecipes: PlanRecipe[],
   kitchen: Kitchen,
-  progress?: Progress
+  allProgress: Progress | undefined,
+  budget: number
 ): Generator<Plan, Plan> {
-  const plan = planMerged(recipes, kitchen, progress);
+  if (allRecipes.some(hasCycle)) {
+    const plan = planInTurn(allRecipes, kitchen, allProgress);
+    yield plan;
+    return plan;
+  }
+  const alone = allRecipes.map((recipe) => slotsAlone(recipe));
+  let plan = allProgress ? undefined : toPlan(allRecipes, kitchen, oneAfterAnother(alone), true);
+  if (plan) yield plan;
+
+  const { recipes, progress } = withoutDropped(
+    allRecipes.map((recipe, index) => withStandsInReach(recipe, alone[index])),
+    allProgress ?? NOT_STARTED
+  );
+  for (const slots of solve(recipes, kitchenFor(allRecipes, kitchen), progress, budget)) {
+    if (slots) plan = toPlan(allRecipes, kitchen, slots, false);
+    if (plan) yield plan;
+  }
+  plan ??= planInTurn(allRecipes, kitchen, allProgress);
   yield plan;
   return plan;
 }
+
+/** As `planMerged`, yielding the plan so far after each short slice of work. */
+export const planMergedInSlices = (
+  recipes: PlanRecipe[],
+  kitchen: Kitchen,
+  progress?: Progress
+): Generator<Plan, Plan> => mergeInSlices(recipes, kitchen, progress, budgetFor(recipes));
+
+/** The best merged plan. With `progress`, what is left is planned from what has happened. */
+export const planMerged = (recipes: PlanRecipe[], kitchen: Kitchen, progress?: Progress): Plan =>
+  finish(planMergedInSlices(recipes, kitchen, progress));
+
+/** A valid plan from the first and narrowest pass of the search, for ranking many sets. */
+export const estimateMerged = (recipes: PlanRecipe[], kitchen: Kitchen): Plan =>
+  finish(mergeInSlices(recipes, kitchen, undefined, 0));

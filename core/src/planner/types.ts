@@ -58,4 +58,6 @@ export interface Progress {
   /** In the order started. A step that is running or on screen has the end that is expected. */
   started: Slot[];
   droppedRecipeIds?: string[];
+  /** The steps of the plan being followed. Their order stays unless a better one is found. */
+  planned?: Slot[];
 }
