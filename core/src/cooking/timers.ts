@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type { Step } from '../catalog/schema';
 import { isHandsOn } from '../catalog/vocabulary';
 import { stepKey } from '../planner/steps';
@@ -11,6 +12,9 @@ import { placeOf, timeOfDay } from './words';
 
 /** A chill timer rings this long before its end, while the dish can still be put away in time. */
 const CHILL_WARNING_MS = 10 * MINUTE_MS;
+
+const REPEAT_MS = 30_000;
+const MAX_RINGS = 10;
 
 /** iOS keeps 64 pending notifications, and use-by reminders have the rest. */
 const MAX_NOTICES = 20;
@@ -113,6 +117,13 @@ export const timersShowing = (session: CookSession, now: number): Timer[] =>
   );
 
 export const isRinging = ({ ringsAt }: Timer, now: number): boolean => now >= ringsAt;
+
+/** Whether it sounds after `from` and up to `to`. A step's timer nags for a while, until it is dismissed. */
+export function ringsBetween({ step, ringsAt }: Timer, from: number, to: number): boolean {
+  const ringsBy = (time: number): number =>
+    clamp(Math.floor((time - ringsAt) / REPEAT_MS) + 1, 0, step ? MAX_RINGS : 1);
+  return ringsBy(to) > ringsBy(from);
+}
 
 /** The nearest notifications that are still to come. */
 export function timerNotices(session: CookSession, now: number): Notice[] {
