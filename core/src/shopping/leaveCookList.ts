@@ -1,10 +1,12 @@
 import union from 'lodash/union';
 import { FLOAT_NOISE } from '../amounts/scale';
+import { UNITS } from '../catalog/vocabulary';
+import { queuedItems } from '../cookList/cookList';
 import type { Change, CookListItem } from '../records/collections';
 import { MAX_SOURCES, type Mark } from '../records/shoppingItem';
-import { checkFields, itemChange, type ItemChange } from './changes';
+import { checkFields, itemChange, type ItemChange, type ItemFields } from './changes';
 import { currentStays, holds, shortfall, stayOf, staysBehind } from './marks';
-import { sumNeeds, type Batch, type Need } from './needs';
+import { lineId, sumNeeds, type Batch, type Need } from './needs';
 import { needsOf, type ShoppingState } from './state';
 
 const byLine = (needs: Need[]): Map<string, Need> => new Map(needs.map((need) => [need.id, need]));
@@ -15,10 +17,13 @@ const rowDeletion = (id: string): Change => ({
   set: { deleted: true },
 });
 
+const changeIfAny = (id: string, set: ItemFields): ItemChange[] =>
+  Object.keys(set).length > 0 ? [itemChange(id, set)] : [];
+
 /** Passes each mark that holds through `revise`, which returns the mark itself to leave it be. */
 function reviseMarks(
   state: ShoppingState,
-  revise: (mark: Mark, lineId: string) => Mark | null
+  revise: (mark: Mark, id: string) => Mark | null
 ): ItemChange[] {
   const stays = currentStays(state.cookList);
   return [...state.items.values()].flatMap(({ id, checkMark, clearMark }) => {
@@ -28,8 +33,40 @@ function reviseMarks(
       ...(check !== checkMark && checkFields(check)),
       ...(clear !== clearMark && { clearMark: clear }),
     };
-    return Object.keys(set).length > 0 ? [itemChange(id, set)] : [];
+    return changeIfAny(id, set);
   });
+}
+
+/** When the measured line that held a "to taste" goes, its marks follow that to its own line. */
+function followToTaste(
+  state: ShoppingState,
+  before: Map<string, Need>,
+  after: Map<string, Need>
+): ItemChange[] {
+  const stays = currentStays(state.cookList);
+  return [...after.values()].flatMap(({ id, ingredientId, qty, shares }) => {
+    if (qty !== null) return [];
+    const host = UNITS.map((unit) => before.get(lineId(ingredientId, unit))).find((need) =>
+      need?.shares.some(({ recipeId }) => recipeId === shares[0].recipeId)
+    );
+    if (!host || host.id === id) return [];
+    const { checkMark, clearMark } = state.items.get(host.id) ?? {};
+    const mark = { qty: 0, stays: staysBehind(shares, state.cookList), cooked: [] };
+    const set = {
+      ...(holds(checkMark, stays) && checkFields(mark)),
+      ...(holds(clearMark, stays) && { clearMark: mark }),
+    };
+    return changeIfAny(id, set);
+  });
+}
+
+function without(
+  cookList: ShoppingState['cookList'],
+  rows: CookListItem[]
+): Map<string, CookListItem> {
+  const rest = new Map(cookList);
+  for (const { id } of rows) rest.delete(id);
+  return rest;
 }
 
 /**
@@ -49,7 +86,8 @@ export function removalChanges(state: ShoppingState, recipeId: string): Change[]
     const lasting = mark.stays.filter((stay) => stays.has(stay));
     return { ...mark, stays: union(heirs, lasting).slice(0, MAX_SOURCES) };
   });
-  return [...handovers, rowDeletion(recipeId)];
+  const after = byLine(needsOf({ ...state, cookList: without(state.cookList, [row]) }));
+  return [...handovers, ...followToTaste(state, needs, after), rowDeletion(recipeId)];
 }
 
 /**
@@ -57,14 +95,10 @@ export function removalChanges(state: ShoppingState, recipeId: string): Change[]
  * note who was taken off, so a repeat after a half-stored write subtracts nothing twice.
  */
 export function finishChanges(state: ShoppingState, cooked: readonly Batch[]): Change[] {
-  const cookList = new Map(state.cookList);
-  const rows: CookListItem[] = [];
-  for (const { recipe } of cooked) {
-    const row = cookList.get(recipe.id);
-    if (!row || row.deleted) continue;
-    rows.push(row);
-    cookList.delete(row.id);
-  }
+  const rows = queuedItems(state.cookList).filter(({ id }) =>
+    cooked.some(({ recipe }) => recipe.id === id)
+  );
+  const cookList = without(state.cookList, rows);
   const leaving = rows.map(stayOf);
   const remaining = currentStays(cookList);
   const unread = new Set(
@@ -95,5 +129,9 @@ export function finishChanges(state: ShoppingState, cooked: readonly Batch[]): C
       cooked: leaving.slice(0, MAX_SOURCES),
     };
   });
-  return [...leftovers, ...rows.map((row) => rowDeletion(row.id))];
+  return [
+    ...leftovers,
+    ...followToTaste(state, before, after),
+    ...rows.map((row) => rowDeletion(row.id)),
+  ];
 }

@@ -54,8 +54,9 @@ function usesByIngredient(batches: readonly Batch[]): Map<string, Use[]> {
 }
 
 /** "To taste" joins a measured line of the ingredient, so that salt is never listed twice. */
-function unitForToTaste(uses: Use[]): Unit | undefined {
+function unitForToTaste(uses: Use[], usual: Unit | undefined): Unit | undefined {
   const measured = uses.filter(({ amount }) => amount.qty !== null);
+  if (measured.length === 0 && usual) return usual;
   const hosts = measured.length > 0 ? measured : uses;
   return UNITS.find((unit) => hosts.some(({ amount }) => amount.unit === unit));
 }
@@ -65,7 +66,8 @@ export function sumNeeds(batches: readonly Batch[], ingredients: IngredientTable
   usesByIngredient(batches).forEach((uses, ingredientId) => {
     const ingredient = ingredients.get(ingredientId);
     if (ingredient?.bought === false) return;
-    const toTasteUnit = uses.some(({ amount }) => amount.qty === null) && unitForToTaste(uses);
+    const toTasteUnit =
+      uses.some(({ amount }) => amount.qty === null) && unitForToTaste(uses, ingredient?.unit);
     for (const { recipe, amount } of uses) {
       const unit = (amount.qty === null && toTasteUnit) || amount.unit;
       const id = lineId(ingredientId, unit);
