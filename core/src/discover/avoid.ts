@@ -36,3 +36,16 @@ export function createAvoidance(foods: AvoidedFoods, ingredients: Iterable<Ingre
     avoidsAnyOf: (ingredientIds) => ingredientIds.some((id) => avoided.has(id)),
   };
 }
+
+/** What in this recipe the user avoids, as allergens and as the recipe's own ingredient lines. */
+export function avoidedIn(
+  recipe: Recipe,
+  foods: AvoidedFoods,
+  ingredients: Iterable<Ingredient>
+): Pick<Recipe, 'allergens' | 'ingredients'> {
+  const { avoidsAnyOf } = createAvoidance(foods, ingredients);
+  return {
+    allergens: recipe.allergens.filter((allergen) => foods.avoidedAllergens.includes(allergen)),
+    ingredients: recipe.ingredients.filter((line) => avoidsAnyOf([line.ingredientId])),
+  };
+}

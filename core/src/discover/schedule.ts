@@ -1,6 +1,6 @@
 import moment from 'moment';
 import type { Book, Feature, Recipe } from '../catalog/schema';
-import { rankBy } from './rank';
+import { sortRecipes } from './filters';
 
 /** Days are YYYY-MM-DD in the user's own time zone, so they compare as text. */
 const DAY_FORMAT = 'YYYY-MM-DD';
@@ -40,10 +40,8 @@ export function booksReleased(books: Iterable<Book>, today: string): Book[] {
 
 /** Newest first. */
 export function recipesPublished(recipes: Iterable<Recipe>, today: string): Recipe[] {
-  return rankBy(
-    [...recipes].filter((recipe) => recipe.publishedAt <= today),
-    (recipe) => -Date.parse(recipe.publishedAt)
-  );
+  const published = [...recipes].filter((recipe) => recipe.publishedAt <= today);
+  return [...sortRecipes(published, 'newest')];
 }
 
 /** Of the published recipes, those of today and the six days before. */

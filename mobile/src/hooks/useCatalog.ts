@@ -1,6 +1,7 @@
 import type { Ingredient, Recipe } from '@meal-prep/core/catalog/schema';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useCatalogStore } from '@/stores/catalog';
+import { refreshCatalog, useCatalogStore } from '@/stores/catalog';
 
 export interface CatalogStatus {
   /** Nothing to show yet, and the cache or the first page is on its way. */
@@ -32,3 +33,15 @@ export const useCatalogStatus = (): CatalogStatus =>
       offline,
     }))
   );
+
+/** A refresh that the user asked for. Those that run behind the screen show no spinner. */
+export function usePulledRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const [refreshing, setRefreshing] = useState(false);
+  return {
+    refreshing,
+    onRefresh() {
+      setRefreshing(true);
+      void refreshCatalog().then(() => setRefreshing(false));
+    },
+  };
+}

@@ -2,11 +2,13 @@ import { wantedReminders } from '@meal-prep/core/storage/reminders';
 import { onForeground } from '@/services/foreground';
 import { keepShellOffline } from '@/services/offlineShell';
 import { startCatalog } from './catalog';
+import { fetchPicturesAhead } from './catalogPictures';
 import { followOpenedNotices, renewNotices, setNotices } from './notices';
 import { useOwner } from './owner';
 import { askBilling } from './premium';
 import { profileOf } from './profile';
 import { useRecords } from './records';
+import { watchSession } from './sessionWatch';
 
 function scheduleReminders(): void {
   const dishes = useRecords.getState()['stored-dishes'].values();
@@ -33,7 +35,9 @@ export function startBackgroundWork(): () => void {
   catchUp();
   const stops = [
     startCatalog(),
+    fetchPicturesAhead(),
     followDishes(),
+    watchSession(),
     followOpenedNotices(),
     onForeground(catchUp),
     useOwner.subscribe(() => void askBilling('getEntitlement')),

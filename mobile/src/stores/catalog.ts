@@ -1,12 +1,14 @@
 import type { Recipe } from '@meal-prep/core/catalog/schema';
+import { queuedItems } from '@meal-prep/core/cookList/cookList';
 import { applyPage, EMPTY_CATALOG, type Catalog } from '@meal-prep/core/discover/catalog';
 import { localDay, recipesPublished } from '@meal-prep/core/discover/schedule';
 import { onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { createCatalogCache } from '@/services/catalog/cache';
 import { downloadPage } from '@/services/catalog/download';
 import { shelf } from '@/services/catalog/shelf';
+import { onForeground } from '@/services/foreground';
+import { useRecords } from './records';
 
 /** A phone tells no one when its connection returns, so an offline app asks again this often. */
 const TICK_MS = 15_000;
@@ -50,11 +52,14 @@ async function loadCache(): Promise<void> {
   if (saved) setState(viewOf(saved));
 }
 
+export const toCookIds = (): string[] =>
+  queuedItems(useRecords.getState()['cook-list']).map(({ id }) => id);
+
 async function downloadChanges(): Promise<void> {
   for (let more = true; more;) {
     const page = await downloadPage(getState().catalog.cursor);
     const before = getState().catalog;
-    const catalog = applyPage(before, page, []);
+    const catalog = applyPage(before, page, toCookIds());
     setState({ ...(catalog !== before && viewOf(catalog)), offline: false });
     // With the phone's storage full the catalog still works from memory.
     if (catalog !== before) await cache.save(catalog).catch(() => undefined);
@@ -88,14 +93,13 @@ export function startCatalog(): () => void {
   void refreshCatalog();
   const timer = setInterval(tick, TICK_MS);
   const stopWatchingConnection = onlineManager.subscribe(() => void refreshCatalog());
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
+  const stopWatchingApp = onForeground(() => {
     tick();
     void refreshCatalog();
   });
   return () => {
     clearInterval(timer);
     stopWatchingConnection();
-    appState.remove();
+    stopWatchingApp();
   };
 }

@@ -1,15 +1,17 @@
-/** Half a frame, so that touches and scrolling stay smooth while long work runs. */
-const SLICE_MS = 8;
+import { runInSlices } from '../slices';
 
-/** Like `items.map(work)`, but gives the thread back between slices. */
-export async function mapInSlices<T, R>(items: readonly T[], work: (item: T) => R): Promise<R[]> {
-  const results: R[] = [];
-  let sliceEnd = performance.now() + SLICE_MS;
-  for (const item of items) {
-    results.push(work(item));
-    if (performance.now() < sliceEnd) continue;
-    await new Promise((resume) => setTimeout(resume));
-    sliceEnd = performance.now() + SLICE_MS;
-  }
-  return results;
+/** Like `items.map(work)`, but between frames. */
+export function mapInSlices<T, R>(items: readonly T[], work: (item: T) => R): Promise<R[]> {
+  return new Promise((resolve, reject) => {
+    function* mapAll(): Generator<unknown, void> {
+      const results: R[] = [];
+      try {
+        for (const item of items) yield results.push(work(item));
+        resolve(results);
+      } catch (error) {
+        reject(error);
+      }
+    }
+    runInSlices(mapAll(), () => undefined);
+  });
 }

@@ -1,0 +1,1 @@
+export { AvoidScreen as default } from '@/screens/AvoidScreen';
