@@ -1,10 +1,10 @@
-import { isHandsOn } from '../catalog/vocabulary';
+import { isHandsOn, isRaw } from '../catalog/vocabulary';
 import type { Tool } from '../planner/washing';
 import { coolingAdvice } from './chilling';
 import type { Forecast } from './forecast';
 import type { CookSession } from './session';
 import { dueForFridge, isResting, leavesRawFood, usesFoodFromFridge } from './standing';
-import { dishOf } from './steps';
+import { dishOf, stepsOf, takenCount } from './steps';
 import { listOf, toolName } from './words';
 
 export interface Note {
@@ -83,4 +83,12 @@ export function adviceFor(session: CookSession, outlook: Forecast, index: number
   if (index === steps.length - 1 && washing.steps[index].washHandsAfter)
     after.push({ topic: 'wash', text: 'Then wash your hands with soap.' });
   return { before, after };
+}
+
+/** Whether the cook has raw food on their hands, from this step or the one before. */
+export function hasRawHands(session: CookSession): boolean {
+  const index = takenCount(session);
+  return stepsOf(session)
+    .slice(Math.max(0, index - 1), index + 1)
+    .some(({ kind, residue }) => isHandsOn(kind) && isRaw(residue));
 }

@@ -14,6 +14,9 @@ export function chillBy(session: CookSession, { recipe, status }: Dish): number 
 export const isInDoubt = (session: CookSession, dish: Dish, now: number): boolean =>
   now >= (chillBy(session, dish) ?? Infinity);
 
+export const SPOILED_ADVICE =
+  'It stood out too long to be safe, even reheated. Throw it away. It will not be stored.';
+
 export function coolingAdvice(recipe: Recipe): string {
   if (isKit(recipe))
     return 'It is still raw. Seal it with the air pressed out, and put it in the freezer or fridge now.';

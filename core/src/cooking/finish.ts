@@ -1,7 +1,17 @@
+import { isHandsOn } from '../catalog/vocabulary';
 import type { CookedDish } from '../storage/dishes';
 import { isInDoubt } from './chilling';
+import { runningIndexes, type Forecast } from './forecast';
 import type { CookSession, Dish } from './session';
 import { doneAt, keptDishes, takenCount } from './steps';
+
+/** Nothing is left to start or wait for but the step on screen, or every step was taken. */
+export function leadsToFinish(session: CookSession, outlook: Forecast): boolean {
+  const { currentIndex, plan } = session;
+  if (currentIndex === plan.length) return true;
+  const isLast = currentIndex === plan.length - 1 && isHandsOn(outlook.steps[currentIndex].kind);
+  return isLast && runningIndexes(session, outlook).length === 0;
+}
 
 /** Every step was taken and has ended. */
 export const isCooked = (session: CookSession, now: number): boolean =>

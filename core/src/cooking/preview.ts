@@ -1,14 +1,13 @@
-import capitalize from 'lodash/capitalize';
-import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { isKit, type Recipe } from '../catalog/schema';
 import { isHandsOn, type StepKind } from '../catalog/vocabulary';
-import { BOARD, shortages } from '../planner/kitchen';
+import { shortages } from '../planner/kitchen';
 import { stepFinder } from '../planner/steps';
-import type { Kitchen, Slot } from '../planner/types';
-import { WASH_MINUTES, washingAdvice, type Tool } from '../planner/washing';
+import type { Kitchen, Plan, Slot } from '../planner/types';
+import { WASH_MINUTES, washingAdvice } from '../planner/washing';
 import type { Menu } from './session';
-import { countOf, listOf, toolName } from './words';
+import { countOf, listOf, tallyTools, toolName } from './words';
 
 export const LANES = ['Hands', 'Microwave', 'Oven', 'Waiting'] as const;
 
@@ -37,6 +36,13 @@ export function lanesOf(menu: Menu): Lane[] {
   return lanes;
 }
 
+/** One slot for each whole dish. */
+export const dishesInTurn = ({ steps }: Plan): Slot[] =>
+  Object.values(groupBy(steps, 'recipeId')).map((slots) => ({
+    ...slots[0],
+    slotEndMin: Math.max(...slots.map(({ slotEndMin }) => slotEndMin)),
+  }));
+
 /** The plan's minutes, with time allowed for each wash on the way. */
 export function minutesWithWashing(menu: Menu): number {
   const { steps } = washingAdvice(recipesOn(menu), menu.kitchen, menu.plan.steps);
@@ -47,9 +53,6 @@ export function minutesWithWashing(menu: Menu): number {
 export function equipmentFor(menu: Menu): { tools: string[]; containers: string[] } {
   const recipes = recipesOn(menu);
   const { atEnd } = washingAdvice(recipes, menu.kitchen, menu.plan.steps);
-  const tools = Object.entries(countBy(atEnd)).map(([tool, count]) =>
-    tool === BOARD ? capitalize(toolName(BOARD)) : countOf(count, toolName(tool as Tool))
-  );
   const bags = recipes.filter(isKit).length;
   const boxes = recipes.length - bags;
   const containers = [
@@ -58,7 +61,7 @@ export function equipmentFor(menu: Menu): { tools: string[]; containers: string[
       : []),
     ...(bags > 0 ? [countOf(bags, 'freezer bag')] : []),
   ];
-  return { tools, containers };
+  return { tools: tallyTools(atEnd), containers };
 }
 
 /** Says what a recipe needs that the kitchen lacks, if anything. */

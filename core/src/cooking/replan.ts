@@ -30,6 +30,7 @@ function* replanAfter(
   const progress: Progress = {
     nowMin: minuteOf(session, outlook.now),
     started,
+    planned: session.plan,
     droppedRecipeIds: session.dishes
       .filter(({ status }) => status === 'dropped')
       .map(({ recipe }) => recipe.id),

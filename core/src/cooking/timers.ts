@@ -6,7 +6,7 @@ import type { StepRef } from '../planner/types';
 import type { Notice } from '../storage/reminders';
 import { chillBy, coolingAdvice } from './chilling';
 import { hobVesselOf, isHeating, isPreheating } from './heat';
-import { MINUTE_MS, type CookSession, type Span } from './session';
+import { MINUTE_MS, type CookSession, type Dish, type Span } from './session';
 import { dishOf, doneAt, followerIndex, stepsOf, takenCount } from './steps';
 import { placeOf, timeOfDay } from './words';
 
@@ -26,6 +26,8 @@ export interface Timer extends Span {
   /** Null for a dish's chill-by timer. */
   step: StepRef | null;
   place: string;
+  /** What it is timing. */
+  task: string;
   ringsAt: number;
   /** What to do when it rings. */
   action: string;
@@ -79,6 +81,7 @@ function stepTimers(session: CookSession): Timer[] {
       title: dishOf(session, recipeId).recipe.title,
       step,
       place: placeOf(steps[index]),
+      task: steps[index].text,
       startsAt,
       endsAt,
       ringsAt: endsAt,
@@ -87,23 +90,26 @@ function stepTimers(session: CookSession): Timer[] {
   });
 }
 
+export function chillTimerOf(session: CookSession, dish: Dish): Timer | null {
+  const { id, title, chillWithinMin } = dish.recipe;
+  const endsAt = chillBy(session, dish);
+  if (endsAt === null) return null;
+  return {
+    id: `chill ${id}`,
+    recipeId: id,
+    title,
+    step: null,
+    place: 'To chill',
+    task: coolingAdvice(dish.recipe),
+    startsAt: endsAt - chillWithinMin * MINUTE_MS,
+    endsAt,
+    ringsAt: endsAt - CHILL_WARNING_MS,
+    action: `Put it in the fridge or freezer now. It must be in by ${timeOfDay(endsAt)}.`,
+  };
+}
+
 const chillTimers = (session: CookSession): Timer[] =>
-  session.dishes.flatMap((dish) => {
-    const { id, title, chillWithinMin } = dish.recipe;
-    const endsAt = chillBy(session, dish);
-    if (endsAt === null) return [];
-    return {
-      id: `chill ${id}`,
-      recipeId: id,
-      title,
-      step: null,
-      place: `Chill by ${timeOfDay(endsAt)}`,
-      startsAt: endsAt - chillWithinMin * MINUTE_MS,
-      endsAt,
-      ringsAt: endsAt - CHILL_WARNING_MS,
-      action: `Put it in the fridge or freezer now. It must be in by ${timeOfDay(endsAt)}.`,
-    };
-  });
+  session.dishes.flatMap((dish) => chillTimerOf(session, dish) ?? []);
 
 /** Every timer that the cook has not dismissed, the first to ring first. */
 export const timersOf = (session: CookSession): Timer[] =>
@@ -117,6 +123,12 @@ export const timersShowing = (session: CookSession, now: number): Timer[] =>
   );
 
 export const isRinging = ({ ringsAt }: Timer, now: number): boolean => now >= ringsAt;
+
+/** Once a chill timer has ended, it is too late to advise putting the dish away. */
+export const ringingText = ({ step, endsAt, action }: Timer, now: number): string =>
+  step || now < endsAt
+    ? action
+    : `Was it in the fridge or freezer by ${timeOfDay(endsAt)}? If not, throw it away.`;
 
 /** Whether it sounds after `from` and up to `to`. A step's timer nags for a while, until it is dismissed. */
 export function ringsBetween({ step, ringsAt }: Timer, from: number, to: number): boolean {

@@ -1,5 +1,5 @@
 import type { Blocker } from './blockers';
-import { longestBlocker, type Forecast, type Wait } from './forecast';
+import { longestBlocker, runningIndexes, type Forecast, type Wait } from './forecast';
 import { hobVesselOf, isPreheating } from './heat';
 import type { CookSession } from './session';
 import { dishOf } from './steps';
@@ -35,4 +35,12 @@ export function earlyWarning(session: CookSession, outlook: Forecast, blockers: 
       `${titleAt(session, index)} has ${countdown(outlook.spans[index].endsAt - outlook.now)} left`
   );
   return `${listOf(left)}. Going on stops ${left.length > 1 ? 'those timers' : 'that timer'}. Food on the heat must be cooked through first.`;
+}
+
+/** What is running while the cook's hands are busy. Empty if nothing is. */
+export function meanwhileText(session: CookSession, outlook: Forecast): string {
+  const running = runningIndexes(session, outlook).map((index) =>
+    isPreheating(outlook.steps[index]) ? 'the oven heating' : titleAt(session, index)
+  );
+  return running.length > 0 ? `Meanwhile: ${listOf([...new Set(running)])}` : '';
 }

@@ -1,4 +1,5 @@
 import capitalize from 'lodash/capitalize';
+import countBy from 'lodash/countBy';
 import moment from 'moment';
 import type { Step } from '../catalog/schema';
 import { BOARD, vesselOf } from '../planner/kitchen';
@@ -51,3 +52,9 @@ export function toolsOf(step: Step): string[] {
     return [step.ovenC === undefined ? 'Oven' : `Oven ${step.ovenC} °C`, ...tools];
   return step.kind === 'microwave' ? ['Microwave', ...tools] : tools;
 }
+
+/** ["Board and knife", "2 pans"] */
+export const tallyTools = (tools: Tool[]): string[] =>
+  Object.entries(countBy(tools)).map(([tool, count]) =>
+    tool === BOARD ? capitalize(toolName(BOARD)) : countOf(count, toolName(tool as Tool))
+  );

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SessionFrame } from '@/components/cook/SessionFrame';
 import { PremiumPrompt } from '@/components/premium/PremiumPrompt';
 import { useLaunch } from '@/hooks/useLaunch';
 import { startBackgroundWork } from '@/stores/background';
@@ -18,7 +19,9 @@ function App(): ReactElement {
     <GestureHandlerRootView style={styles.fill}>
       <ThemeProvider value={THEME}>
         <StatusBar style="dark" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <SessionFrame>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SessionFrame>
         <QuestionSheet />
         <PremiumPrompt />
         <Toasts />
