@@ -1,10 +1,12 @@
 import uniq from 'lodash/uniq';
 import type { Report } from '../faults';
 import type { Dish } from '../recipe/dish';
-import { heatsFood } from '../recipe/graph';
+import { heatedVessels, heatsFood } from '../recipe/graph';
+import type { TracedStep } from '../recipe/rawFood';
 import type { Use } from '../source/amounts';
 import type { RawClass } from '../source/foods';
 import { temperaturesIn } from '../source/prose';
+import { toolIdOf } from '../source/tools';
 
 const SAFE_C: Record<RawClass, number> = {
   poultry: 74,
@@ -88,10 +90,28 @@ function checkCookedThrough({ steps, lastStep }: Dish, report: Report): void {
   );
 }
 
+/** The soiled vessel that a step names last, unless it only takes food out of it. */
+function soiledDestination(step: TracedStep): string | undefined {
+  const name = step.cookware.at(-1);
+  const toolId = name && toolIdOf(name);
+  if (!toolId || !step.soiledToolIds.includes(toolId)) return undefined;
+  const before = step.text.slice(0, step.text.lastIndexOf(name));
+  const isSource = /\b(from|out of|left in) (\w+ ){0,2}$/i.test(before);
+  return isSource || heatedVessels(step).includes(toolId) ? undefined : name;
+}
+
 export function checkDoneness(dish: Dish, report: Report): void {
   for (const step of dish.steps.filter(({ done }) => done)) {
     if (!heatsFood(step)) {
       report(step.line, 'Only a step that heats its pan, pot, tray or bowl can be "done".');
+    }
+    const soiled = soiledDestination(step);
+    if (soiled) {
+      report(
+        step.line,
+        `The ${soiled} held raw food, so cooked food cannot go in it. ` +
+          `Use a second one, or if food only comes out of it, write "from the ${soiled}".`
+      );
     }
     const later = dish.steps.slice(step.order).map(({ text }) => text);
     for (const reason of missingTests(step.raw, step.text, later.join(' '))) {

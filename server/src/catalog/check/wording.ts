@@ -14,7 +14,9 @@ const AMOUNT = new RegExp(
 );
 const MICROWAVE_TIME = /(?<!\b(?:stand|rest)\b[^.]{0,20})\bfor (?:about )?\d+ (?:more )?minutes?/i;
 
-const HEATING = /(?<!\b(?:not|never|no|without|to)\s)\b(?:microwave|reheat|warm|heat|simmer)\b/i;
+const FORBIDDING = /\b(not|never|no|without|don['’]t)\b[^.;,]*/gi;
+const HEATING =
+  /\b(microwave|reheat|heat|simmer|warm(ed| it| them| in| for| through| gently))\b|\bor (warm|hot)\b/i;
 const EATEN_COLD = /\b(cold|chilled|room temperature)\b/i;
 
 function checkReheat(dish: Dish, report: Report): void {
@@ -24,7 +26,7 @@ function checkReheat(dish: Dish, report: Report): void {
     if (dish.has('rice') && !/\bonce\b/i.test(reheat)) refuse('say to reheat rice only once.');
   } else if (!EATEN_COLD.test(reheat)) {
     refuse('say to heat it to 74 °C, or that it is eaten cold.');
-  } else if (HEATING.test(reheat) && !dish.hasTrait('cake', 'bread')) {
+  } else if (HEATING.test(reheat.replace(FORBIDDING, '')) && !dish.hasTrait('cake', 'bread')) {
     refuse('if it may be warmed, say to heat it to 74 °C.');
   }
 }

@@ -9,7 +9,7 @@ import { residueOf } from './residue';
 
 const STAND_MIN = { onHeat: 5, partCooked: 15, cookedRice: 15, preheated: 20, raw: 120 };
 
-export const SIMMERS = /\b(simmer|boil|braise|poach|steam(?! dry| escape| off))\b/i;
+const SIMMERS = /\b(simmer|boil|braise|poach|steam(?! dry| escape| off))\b/i;
 
 /** One amount for each ingredient. A measured amount covers the same one "to taste". */
 export const sumAmounts = (uses: Use[]): (Amount & Pick<Use, 'food'>)[] =>

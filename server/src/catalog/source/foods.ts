@@ -1,5 +1,6 @@
 import type { Ingredient } from '@meal-prep/core/catalog/schema';
 import deburr from 'lodash/deburr';
+import groupBy from 'lodash/groupBy';
 import type { Look } from '../types';
 
 export const GROUPS = [
@@ -52,7 +53,7 @@ export const nameWords = (name: string): string[] =>
     .replace(/['’]/g, '')
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean)
-    .map((word) => word.replace(/(ves|f|ies|y|i|es|e|s)$/, ''));
+    .map((word) => word.replace(/(lea|hal|loa)ves$/, '$1f').replace(/(ies?|y|i|es?|s)$/, ''));
 
 export const nameKey = (name: string): string => nameWords(name).join(' ');
 
@@ -60,8 +61,14 @@ export class FoodTable {
   private readonly byName = new Map<string, Food>();
 
   constructor(readonly foods: Food[]) {
+    const aliases = foods.flatMap((food) =>
+      food.ingredient.otherNames.map((name) => ({ name, food }))
+    );
+    // An other name that two rows share helps search, but names neither of them.
+    for (const [first, ...rest] of Object.values(groupBy(aliases, ({ name }) => nameKey(name)))) {
+      if (rest.every(({ food }) => food === first.food)) this.add(first.name, first.food);
+    }
     // Later entries win: a name beats an id, and an id beats another row's other name.
-    for (const food of foods) food.ingredient.otherNames.forEach((name) => this.add(name, food));
     for (const food of foods) this.add(food.ingredient.id, food);
     for (const food of foods) this.add(food.ingredient.name, food);
   }

@@ -42,8 +42,11 @@ export type FrontMatter = z.infer<typeof frontMatterSchema> & Pick<YamlSource, '
 
 /** `yaml` starts at the file's first line, so that its lines are the file's. */
 export function parseFrontMatter(yaml: string, report: Report): FrontMatter | null {
-  // YAML would drop a colour written with its # as a comment.
-  const source = parseYaml(yaml.replace(/^(picture:.*) #([0-9a-f]{3,8})\b/im, '$1 $2'), report);
+  const mended = yaml
+    // YAML would drop a colour written with its # as a comment.
+    .replace(/^(picture:.*) #([0-9a-f]{3,8})\b/im, '$1 $2')
+    .replace(/^(\w+: +)[“‘](.*)[”’] *$/gm, (_line, key, words) => key + JSON.stringify(words));
+  const source = parseYaml(mended, report);
   if (!source) return null;
   const fields = parseFields(frontMatterSchema, source.value, (path, reason) =>
     report(source.lineOf(...path), reason)
