@@ -33,35 +33,32 @@ export async function pictureRoutes(
   { lookup, cacheFolder }: PictureOptions
 ): Promise<void> {
   const drawings = new DrawingCache(cacheFolder, app.log);
+  app.setValidatorCompiler(validatorCompiler);
 
   app
     .withTypeProvider<ZodTypeProvider>()
-    .get(
-      '/pictures/:recipeId/:hash/:picture',
-      { schema, validatorCompiler },
-      async (request, reply) => {
-        const { recipeId, hash, picture } = request.params;
-        const { size } = request.query;
-        const order = picture === 'dish' ? DISH : Number(picture);
-        const source = await lookup.source(recipeId);
-        if (!source || order > source.subject.steps.length) throw noSuchPicture();
+    .get('/pictures/:recipeId/:hash/:picture', { schema }, async (request, reply) => {
+      const { recipeId, hash, picture } = request.params;
+      const { size } = request.query;
+      const order = picture === 'dish' ? DISH : Number(picture);
+      const source = await lookup.source(recipeId);
+      if (!source || order > source.subject.steps.length) throw noSuchPicture();
 
-        // The web app may be served from another origin.
-        reply.header('cross-origin-resource-policy', 'cross-origin');
-        if (hash !== source.hash) {
-          // Relative, so that it holds behind a proxy that adds a path.
-          const current = `../../..${pictureUrl(recipeId, source.hash, order)}?size=${size}`;
-          return reply.header('cache-control', 'no-store').redirect(current);
-        }
-
-        const bytes = source.photoOrders.includes(order)
-          ? await lookup.photo(recipeId, order, size)
-          : await drawings.get(source, order, size);
-        if (!bytes) throw noSuchPicture();
-        return reply
-          .type('image/webp')
-          .header('cache-control', 'public, max-age=31536000, immutable')
-          .send(bytes);
+      // The web app may be served from another origin.
+      reply.header('cross-origin-resource-policy', 'cross-origin');
+      if (hash !== source.hash) {
+        // Relative, so that it holds behind a proxy that adds a path.
+        const current = `../../..${pictureUrl(recipeId, source.hash, order)}?size=${size}`;
+        return reply.header('cache-control', 'no-store').redirect(current);
       }
-    );
+
+      const bytes = source.photoOrders.includes(order)
+        ? await lookup.photo(recipeId, order, size)
+        : await drawings.get(source, order, size);
+      if (!bytes) throw noSuchPicture();
+      return reply
+        .type('image/webp')
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(bytes);
+    });
 }

@@ -1,0 +1,96 @@
+import { average, brightness, enrich, isGreen, mix, stain, vividness } from '../canvas/color';
+import type { Cut, Shape } from '../vocabulary';
+import type { Food } from './piece';
+
+/** Foods sorted by the part that they play in a picture. */
+export interface Dish {
+  foods: Food[];
+  /** What shows as pieces, the heaviest first. */
+  solids: Food[];
+  garnishes: Food[];
+  sauce: string;
+  /** Whether there is enough sauce to see. */
+  saucy: boolean;
+  /** The editor's colour for its sauce or crust. */
+  given: string | null;
+  /** The colour of it all mixed together. */
+  blend: string;
+  cooked: boolean;
+  browned: boolean;
+}
+
+export const MEATS: Shape[] = ['meat', 'mince', 'drumstick', 'sausage', 'rasher'];
+export const GRAINS: Shape[] = ['grain', 'bead', 'oat'];
+export const NOODLES: Shape[] = ['noodle', 'thick-noodle'];
+const FLUIDS: Shape[] = ['liquid', 'paste', 'oil', 'powder'];
+const FINE_CUTS: (Cut | null)[] = ['minced', 'grated', 'mashed', 'crumbled', 'dice', 'flakes'];
+
+/** Less than this is a seasoning, not a part of the heap. */
+const SEASONING_GRAMS = 22;
+const PALE_BROTH = '#e9c877';
+
+export const gramsOf = (foods: Food[]): number => foods.reduce((sum, food) => sum + food.grams, 0);
+
+export const isFluid = (food: Food): boolean => FLUIDS.includes(food.shape);
+
+/** Small enough to be mixed into a patty, a batter or a filling. */
+export const isFine = (food: Food): boolean =>
+  FINE_CUTS.includes(food.cut) || ['mince', 'flake', 'crumb', 'egg'].includes(food.shape);
+
+const isSeen = (food: Food): boolean =>
+  food.cut !== 'hidden' && (food.cut === 'garnish' || !isFluid(food));
+
+const isGarnish = (food: Food): boolean =>
+  food.cut === 'garnish' ||
+  food.shape === 'herb' ||
+  food.shape === 'seed' ||
+  (food.grams < SEASONING_GRAMS && ['chilli', 'scallion', 'flake', 'nut'].includes(food.shape));
+
+/** A spoon of soy sauce or turmeric colours more than a cup of milk, and water not at all. */
+function tintingPower({ id, shape, color, grams }: Food): number {
+  if (id === 'water' || shape === 'oil') return grams * 0.01;
+  const depth = Math.max(1 - brightness(color), vividness(color) * 0.8);
+  if (shape === 'powder') return depth > 0.4 ? Math.min(grams, 40) * 14 * depth : grams * 0.02;
+  return grams * (0.25 + 5 * depth ** 3);
+}
+
+export const blendOf = (foods: Food[]): string =>
+  average(
+    foods.map((food) => ({
+      color: food.color,
+      weight: food.id === 'water' ? 0 : food.grams + (isFluid(food) ? tintingPower(food) / 2 : 0),
+    }))
+  );
+
+export function dishOf(foods: Food[], given: string | null): Dish {
+  const seen = foods.filter(isSeen).sort((a, b) => b.grams - a.grams);
+  const pieces = seen.filter((food) => !isGarnish(food));
+  const tints = foods
+    .filter((food) => !seen.includes(food) && isFluid(food))
+    .map((food) => ({ color: food.color, weight: tintingPower(food) }));
+  const strength = tints.reduce((sum, tint) => sum + tint.weight, 0);
+  const least = Math.min(SEASONING_GRAMS, gramsOf(pieces) / 25);
+  return {
+    foods,
+    solids: pieces.filter((food) => food.grams >= least),
+    garnishes: seen.filter(isGarnish),
+    sauce: given ?? enrich(average([...tints, { color: PALE_BROTH, weight: 25 }]), 0.25),
+    saucy: given !== null || strength > 30 + gramsOf(pieces) / 25,
+    given,
+    blend: blendOf(foods.filter((food) => food.cut !== 'garnish')),
+    cooked: foods.some((food) => food.cooked),
+    browned: foods.some((food) => food.browned),
+  };
+}
+
+/** The food with sauce on it. Greens keep most of their colour, as they do on the plate. */
+export function coated(food: Food, sauce: string, amount: number): Food {
+  const taken = amount * (isGreen(food.color) ? 0.3 : 1);
+  // Thin sauce is golden where thick sauce is nearly black.
+  const film = brightness(sauce) < 0.42 ? enrich(mix(sauce, '#e08a2e', 0.42), 0.15) : sauce;
+  const color = mix(stain(food.color, film, taken * 0.75), film, taken * 0.3);
+  return { ...food, color, coat: amount > 0.3 && !isGreen(food.color) ? sauce : null };
+}
+
+export const sauced = (dish: Dish, amount: number, foods = dish.solids): Food[] =>
+  dish.saucy ? foods.map((food) => coated(food, dish.sauce, amount)) : foods;

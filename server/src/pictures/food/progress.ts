@@ -1,0 +1,82 @@
+import { enrich } from '../canvas/color';
+import type { DrawnStep, Subject } from '../source';
+import type { Shape } from '../vocabulary';
+import type { Food } from './piece';
+
+const BROWNING =
+  /\b(fry|fries|fried|brown|sear|roast|golden|grill|char|crisp|toast|caramel|blister)/i;
+
+/** The accent colour of these is a stalk, which is thrown away. */
+const STALKED: Shape[] = ['pepper', 'chilli', 'tomato', 'berry'];
+const STAYS_PALE: Shape[] = [
+  'leaf',
+  'herb',
+  'egg',
+  'tomato',
+  'citrus',
+  'prawn',
+  'shell',
+  'cheese',
+  'fruit',
+];
+
+export const isHeated = ({ kind }: DrawnStep): boolean =>
+  kind === 'stove' || kind === 'oven' || kind === 'microwave';
+
+/** Follows a recipe's ingredients from step to step. */
+export class Progress {
+  /** By step order: that step, and all that lead to it. */
+  private readonly histories = new Map<number, Set<DrawnStep>>();
+
+  constructor(private readonly subject: Subject) {
+    for (const step of subject.steps) {
+      const earlier = step.dependsOn.flatMap((order) => [...(this.histories.get(order) ?? [])]);
+      this.histories.set(step.order, new Set([...earlier, step]));
+    }
+  }
+
+  history(step: DrawnStep): DrawnStep[] {
+    return [...this.histories.get(step.order)!];
+  }
+
+  /** All that has come together by the end of a step. */
+  after(step: DrawnStep): Food[] {
+    const held = this.idsIn(step);
+    return this.foods(this.history(step)).filter((food) => held.has(food.id));
+  }
+
+  finished(): Food[] {
+    return this.foods(this.subject.steps);
+  }
+
+  fresh(): Food[] {
+    return this.foods([]);
+  }
+
+  private idsIn(step: DrawnStep): Set<string> {
+    return new Set(this.history(step).flatMap((earlier) => earlier.ingredientIds));
+  }
+
+  private foods(done: DrawnStep[]): Food[] {
+    const heatings = done.filter(isHeated).map((step) => ({ step, held: this.idsIn(step) }));
+    return this.subject.ingredients.map(({ ingredientId: id, grams, cut, look }) => {
+      const shape = look.shape as Shape;
+      const heat = heatings.filter(({ held }) => held.has(id)).map(({ step }) => step);
+      const cooked = heat.length > 0 && cut !== 'garnish';
+      const seared = heat.some(
+        ({ kind, text }) => kind === 'oven' || (kind === 'stove' && BROWNING.test(text))
+      );
+      return {
+        id,
+        shape,
+        cut,
+        grams,
+        color: enrich(cooked ? look.cookedColor : look.color, 0.1),
+        skin: STALKED.includes(shape) ? null : look.accentColor,
+        cooked,
+        browned: cooked && seared && !STAYS_PALE.includes(shape),
+        coat: null,
+      };
+    });
+  }
+}

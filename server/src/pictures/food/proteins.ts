@@ -1,0 +1,249 @@
+import { lighten, mix, shade, WHITE } from '../canvas/color';
+import {
+  along,
+  arc,
+  blob,
+  dot,
+  mirrored,
+  move,
+  points,
+  polar,
+  ribbon,
+  roughen,
+  rounded,
+  scaled,
+  spine,
+  tapered,
+  times,
+  type Curve,
+} from '../canvas/geometry';
+import type { Pen } from '../canvas/pen';
+import { crustOf, dress, morsel, piece, type Food } from './piece';
+
+const FAT = '#fbead6';
+const BONE = '#f5e6c8';
+
+function fibres(pen: Pen, food: Food, half: number, across: number, count: number): void {
+  const { random } = pen;
+  const lines = along(count, (t) =>
+    move(
+      ribbon(spine(half * random.between(0.5, 1), random.between(2, 8), 0, 4), tapered(1.7)),
+      random.about(half * 0.3),
+      (t * 2 - 1) * across
+    )
+  );
+  pen.fill(lines, food.cooked ? shade(food.color, 0.35) : FAT, 0.5);
+}
+
+export function grillMarks(pen: Pen, food: Food, half: number, across: number): void {
+  if (!food.browned) return;
+  const marks = along(Math.round(half / 15), (t) =>
+    move(
+      ribbon(spine(across * (1 - (t - 0.5) ** 2 * 1.4), 0, 0, 5), tapered(4.5, 0.4)),
+      (t * 2 - 1) * half,
+      0,
+      1.15
+    )
+  );
+  pen.fill(marks, shade(crustOf(food.color), 0.35), 0.55);
+}
+
+export const meatChunk = piece(43, 50, (pen, food) => {
+  const { random } = pen;
+  const lumpy = rounded(blob(random, 56, 45, 0.2, random.pick([5, 6])), 11);
+  morsel(pen, food, roughen(random, lumpy, 3.5), [37, 29], { round: 0.55, lift: 5 });
+  fibres(pen, food, 25, 15, 3);
+});
+
+export const meatSlice = piece(38, 62, (pen, food) => {
+  const { random } = pen;
+  const line = spine(58, random.about(20), random.between(4, 9), 8);
+  morsel(pen, food, roughen(random, ribbon(line, tapered(23, 0.3)), 4.5), [44, 15], { round: 0.6 });
+  pen.fill(
+    move(ribbon(line.slice(1, -1), tapered(4)), 0, -11),
+    mix(food.color, FAT, food.cooked ? 0.4 : 0.8),
+    0.8
+  );
+  fibres(pen.at(0, 6), food, 30, 5, 2);
+});
+
+export const pulled = piece(31, 52, (pen, food) => {
+  const { random } = pen;
+  for (const y of [-9, 9]) {
+    const line = move(
+      spine(random.between(36, 56), random.about(14), random.about(4), 7),
+      random.about(12),
+      y,
+      random.about(0.25)
+    );
+    const color = random.pick([
+      food.color,
+      food.color,
+      lighten(food.color, 0.18),
+      shade(food.color, 0.14),
+    ]);
+    pen.solid(roughen(random, ribbon(line, tapered(10.5, 0.5)), 2.4), color, {
+      round: 0.8,
+      gloss: 0.3,
+      lift: 3,
+      edge: 1.1,
+    });
+    pen.line(line.slice(1, -1), shade(color, 0.3), 1.4, 0.6);
+  }
+});
+
+export const cutlet = piece(76, 105, (pen, food) => {
+  const shape = roughen(
+    pen.random,
+    points(
+      -104,
+      -10,
+      -92,
+      -48,
+      -54,
+      -66,
+      -8,
+      -62,
+      36,
+      -50,
+      78,
+      -32,
+      108,
+      -8,
+      104,
+      16,
+      70,
+      36,
+      30,
+      54,
+      -14,
+      66,
+      -62,
+      62,
+      -96,
+      34
+    ),
+    5
+  );
+  morsel(pen, food, shape, [82, 48], { round: 0.36, lift: 6 });
+  if (food.browned) grillMarks(pen.at(-8, 0), food, 60, 44);
+  else fibres(pen, food, 55, 30, 5);
+});
+
+export const drumstick = piece(60, 96, (pen, food) => {
+  pen.solid(mirrored(points(20, -10, 72, -7, 84, -20, 101, -14, 96, -2)), BONE, { gloss: 0 });
+  const flesh = roughen(
+    pen.random,
+    mirrored(points(-90, -16, -72, -44, -34, -50, 2, -36, 30, -18, 56, -14, 56, -6)),
+    2.5
+  );
+  morsel(pen.at(-34, 0), food, move(flesh, 34, 0), [50, 36], { round: 0.5, lift: 6 });
+});
+
+export const sausage = piece(52, 96, (pen, food) => {
+  morsel(pen, food, ribbon(spine(96, 20, 0, 14), tapered(25, 0.16)), [76, 17], {
+    round: 0.6,
+    lift: 5,
+    gloss: 0.55,
+  });
+  grillMarks(pen.at(0, 5), food, 56, 17);
+});
+
+export const rasher = piece(38, 70, (pen, food) => {
+  const line = spine(68, 0, 8, 9);
+  morsel(pen, food, ribbon(line, 19), [50, 12], { round: 0.25 });
+  pen.line([move(line, 0, -9), move(line, 0, 7)], food.skin ?? mix(food.color, FAT, 0.7), 5, 0.85);
+});
+
+function flakeLines(half: number, across: number, count: number): Curve[] {
+  return along(count, (t) =>
+    move(
+      scaled(points(-12, -1, -2, -0.55, 9, 0, -2, 0.55, -12, 1), 1, across * (1 - t * 0.25)),
+      (t * 2 - 1) * half,
+      0
+    )
+  );
+}
+
+export const fillet = piece(72, 108, (pen, food) => {
+  const shape = rounded(
+    roughen(pen.random, points(-104, -44, 0, -48, 106, -30, 104, 34, 0, 46, -102, 46), 4),
+    10
+  );
+  pen.solid(move(shape, 0, 7), food.skin ?? shade(food.color, 0.3), {
+    gloss: 0,
+    lift: 6,
+    round: 0,
+  });
+  pen.solid(shape, food.color, { round: 0.3, gloss: 0, lift: 0, edge: 0.8 });
+  pen.line(flakeLines(76, 35, 8), mix(food.color, WHITE, 0.55), 3, 0.75);
+  dress(pen, food, 88, 36);
+  pen.gloss(shape, 0.5);
+});
+
+export const fishChunk = piece(40, 48, (pen, food) => {
+  morsel(
+    pen,
+    food,
+    rounded(roughen(pen.random, points(-42, -32, 42, -28, 42, 28, -42, 32), 6), 8),
+    [32, 24],
+    { round: 0.5 }
+  );
+  pen.line(flakeLines(22, 22, 4), mix(food.color, WHITE, 0.55), 2.5, 0.7);
+});
+
+export const flake = piece(27, 34, (pen, food) => {
+  morsel(
+    pen,
+    { ...food, browned: false },
+    roughen(pen.random, rounded(points(-36, -12, 14, -24, 38, 6, -14, 24), 6), 4),
+    [20, 13],
+    { round: 0.6, gloss: 0.25, lift: 3 }
+  );
+  pen.line(flakeLines(12, 13, 3), shade(food.color, 0.25), 1.6, 0.7);
+});
+
+export const prawn = piece(42, 50, (pen, food) => {
+  const stripe = food.cooked ? mix(food.color, '#ee5a2a', 0.65) : shade(food.color, 0.25);
+  const body = arc(-0.6, 3.9, 32);
+  const tail = pen.at(...polar(3.9, 32), 3.9 + Math.PI / 2);
+  tail.solid([dot(13, -6, 16, 7, -0.4), dot(13, 6, 16, 7, 0.4)], stripe, { gloss: 0, lift: 2 });
+  pen.solid(
+    ribbon(body, (t) => (t === 0 ? 13 : 22 - t * 14)),
+    mix(food.color, WHITE, 0.2),
+    { round: 0.6, gloss: 0.6 }
+  );
+  pen.fill(
+    along(6, (t) =>
+      move(ribbon(spine(16 - t * 7, 5, 0, 5), tapered(5.5 - t * 2)), ...polar(t * 3.4, 35), t * 3.4)
+    ),
+    stripe,
+    0.85
+  );
+});
+
+export const shell = piece(38, 50, (pen, food) => {
+  pen.solid(
+    mirrored(points(-52, -4, -30, -22, 10, -35, 42, -26, 52, -8)),
+    food.skin ?? shade(food.color, 0.2),
+    { round: 0.3 }
+  );
+  morsel(pen.at(8, 0), food, blob(pen.random, 31, 22, 0.1), [20, 14], { lift: 0 });
+});
+
+export const curd = piece(32, 38, (pen, food) => {
+  const { random } = pen;
+  pen.solid(blob(random, 39, 29, 0.28, 14), food.color, {
+    round: 0.55,
+    gloss: 0.3,
+    edge: 1,
+    lift: 3,
+  });
+  pen.fill(
+    times(2, () =>
+      move(blob(random, 12, 6, 0.3, 6), random.about(14), random.about(10), random.angle())
+    ),
+    lighten(food.color, 0.6),
+    0.8
+  );
+});

@@ -1,0 +1,51 @@
+import type { Form } from '../vocabulary';
+import { bake, loaf, muffins, pancakes, pie, squares, wedges } from './baked';
+import {
+  mince,
+  noodles,
+  pasta,
+  pieces,
+  porridge,
+  rice,
+  salad,
+  smooth,
+  soup,
+  stew,
+  type DrawForm,
+} from './loose';
+import { balls, eggs, fillets, patties, riceBalls, skewers, slices, stuffed } from './portions';
+import { dumplings, omelette, rolls, sandwiches, wraps } from './wrapped';
+
+export const DRAW_FORM: Record<Form, DrawForm> = {
+  pieces,
+  stew,
+  soup,
+  smooth,
+  mince,
+  shredded: mince,
+  salad,
+  rice,
+  noodles,
+  pasta,
+  patties,
+  balls,
+  fillets,
+  slices,
+  skewers,
+  rolls,
+  dumplings,
+  stuffed,
+  bake,
+  pie,
+  wedges,
+  squares,
+  loaf,
+  muffins,
+  pancakes,
+  omelette,
+  eggs,
+  'rice-balls': riceBalls,
+  wraps,
+  sandwiches,
+  porridge,
+};

@@ -1,0 +1,214 @@
+import { brightness, enrich, lighten, mix, shade, WHITE } from '../canvas/color';
+import {
+  along,
+  arc,
+  move,
+  polar,
+  ribbon,
+  roughen,
+  tapered,
+  times,
+  TURN,
+  type Curve,
+} from '../canvas/geometry';
+import type { Pen } from '../canvas/pen';
+import { blendOf, coated, GRAINS, gramsOf, NOODLES, sauced, type Dish } from '../food/dish';
+import type { Food } from '../food/piece';
+import { pieceOf } from '../food/pieceOf';
+import { circle, edgeOf, grow, onEdge, shrink, somewhereIn, type Area } from '../scene/area';
+import { grainBed } from '../scene/grains';
+import { colorOf, droplets, heap, pool, puddles, sprinkle, strew } from '../scene/heap';
+
+// Dishes that are spooned out.
+
+export type DrawForm = (pen: Pen, area: Area, dish: Dish) => void;
+
+const OIL = '#e9ac25';
+
+/** Large enough to read on a small card, and smaller for foods that come in many kinds. */
+const scaleFor = (foods: Food[]): number => (foods.length > 3 ? 1.12 : 1.25);
+
+function pile(pen: Pen, area: Area, dish: Dish, coating: number): void {
+  if (dish.solids.length === 0) return smooth(pen, area, dish);
+  const foods = sauced(dish, coating);
+  const depths = shade(colorOf(foods), 0.42);
+  if (dish.saucy && coating > 0.3) pool(pen, area, dish.sauce);
+  heap(
+    pen,
+    grow(area, -3),
+    foods,
+    dish.saucy && coating > 0.3 ? mix(depths, shade(dish.sauce, 0.2), 0.6) : depths,
+    scaleFor(foods)
+  );
+  sprinkle(pen, area, dish.garnishes);
+}
+
+export const pieces: DrawForm = (pen, area, dish) =>
+  pile(pen, area, dish, dish.cooked ? 0.55 : 0.4);
+
+export const salad: DrawForm = (pen, area, dish) => pile(pen, area, dish, 0.2);
+
+export const mince: DrawForm = (pen, area, dish) => pile(pen, area, dish, 0.5);
+
+export const pasta: DrawForm = (pen, area, dish) => pile(pen, area, dish, 0.55);
+
+/** Pieces below the surface, seen through it. */
+const sunk = (foods: Food[], liquid: string, depth: number): Food[] =>
+  foods.map((food) => ({
+    ...food,
+    browned: false,
+    coat: null,
+    skin: food.skin && mix(food.skin, liquid, depth),
+    color: mix(food.color, liquid, depth),
+  }));
+
+function simmered(pen: Pen, area: Area, dish: Dish, cover: number, veil: number): void {
+  const foods = dish.solids.map((food) => ({
+    ...coated(food, dish.sauce, veil * 0.7),
+    browned: food.browned && pieceOf(food).radius > 40,
+  }));
+  pool(pen, area, dish.sauce);
+  strew(pen, grow(area, -14), sunk(foods, dish.sauce, 0.25), cover, 1.15);
+  pen.fill(edgeOf(area, -6), dish.sauce, veil);
+  droplets(pen, area, mix(OIL, dish.sauce, 0.35), 22);
+  strew(pen, grow(area, -26), foods, cover * 0.55, 1.2);
+  if (veil > 0.55) puddles(pen, area, dish.sauce, 150);
+  strew(pen, shrink(area, 0.74), foods, cover * 0.5, 1.2);
+  sprinkle(pen, shrink(area, 0.85), dish.garnishes);
+}
+
+export const stew: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.8, 0.62);
+
+export const soup: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.58, 0.52);
+
+function spiral(area: Area, turns: number, start: number): Curve {
+  return along(Math.round(turns * 14), (t) =>
+    polar(start + t * turns * TURN, area.rx * (0.1 + t * 0.9), area.ry * (0.1 + t * 0.9))
+  );
+}
+
+/** A purée or a dip, with the groove that a spoon leaves. */
+function swirled(pen: Pen, area: Area, color: string): Curve {
+  const groove = roughen(
+    pen.random,
+    spiral(shrink(area, 0.8), pen.random.between(1.9, 2.8), pen.random.angle()),
+    5
+  );
+  pool(pen, area, color);
+  pen.fill(move(ribbon(groove, tapered(17, 0.4)), -5, -6), shade(color, 0.14));
+  pen.fill(move(ribbon(groove, tapered(9, 0.4)), 7, 9), lighten(color, 0.3));
+  return groove;
+}
+
+export const smooth: DrawForm = (pen, area, dish) => {
+  const color = dish.given ?? enrich(dish.blend, 0.2);
+  const groove = swirled(pen, area, color);
+  const has = (test: (food: Food) => boolean): boolean => dish.foods.some(test);
+  const creamy =
+    brightness(color) < 0.8 &&
+    has(
+      (food) =>
+        ['liquid', 'paste'].includes(food.shape) &&
+        food.id !== 'water' &&
+        brightness(food.color) > 0.9
+    );
+  if (creamy)
+    pen.fill(
+      ribbon(groove.slice(0, 24), (t) => tapered(8)(t) * (1.2 + Math.sin(t * 17) * 0.6)),
+      '#fffaea',
+      0.92
+    );
+  else if (has((food) => food.shape === 'oil'))
+    pen.fill(
+      ribbon(groove.slice(4, 26), (t) => tapered(6)(t) * (1.2 + Math.sin(t * 13) * 0.7)),
+      OIL,
+      0.8
+    );
+  droplets(pen, area, mix(OIL, color, 0.2), 8);
+  const spices = dish.foods.filter(
+    (food) => food.shape === 'powder' && food.grams < 15 && brightness(food.color) < 0.5
+  );
+  strew(pen, shrink(area, 0.6), spices.slice(0, 1), 0.1);
+  const whole = dish.solids.filter((food) => food.cut !== 'mashed');
+  // A few pieces kept back say what the purée is made of.
+  strew(pen, shrink(area, 0.42), whole.slice(0, 3), 0.6, 0.95);
+  sprinkle(pen, shrink(area, 0.62), dish.garnishes, 1.6);
+};
+
+function split(dish: Dish, shapes: Food['shape'][]): [base: Food | undefined, others: Food[]] {
+  return [
+    dish.solids.find((food) => shapes.includes(food.shape)),
+    dish.solids.filter((food) => !shapes.includes(food.shape)),
+  ];
+}
+
+const coverFor = (others: Food[], dish: Dish): number =>
+  Math.min(0.62, 0.12 + (gramsOf(others) / gramsOf(dish.solids)) * 0.62);
+
+export const rice: DrawForm = (pen, area, dish) => {
+  const [grain, others] = split(dish, GRAINS);
+  if (!grain) return pieces(pen, area, dish);
+  const [base] = sauced(dish, 0.55, [grain]);
+  grainBed(pen, area, base);
+  strew(pen, grow(area, -12), sauced(dish, 0.3, others), coverFor(others, dish), 1.08);
+  strew(pen, shrink(area, 0.85), [base], 0.08, 1.15);
+  sprinkle(pen, area, dish.garnishes);
+};
+
+export const noodles: DrawForm = (pen, area, dish) => {
+  const { random } = pen;
+  const [noodle, others] = split(dish, NOODLES);
+  if (!noodle) return pieces(pen, area, dish);
+  const [base] = sauced(dish, 0.55, [noodle]);
+  const width = base.shape === 'noodle' ? 9 : 15;
+  const toppings = sauced(dish, 0.4, others);
+  pen.fill(edgeOf(area, -4), shade(base.color, 0.45));
+  for (const out of [0.95, 0.88, 0.81]) {
+    const laps = times(4, (i) =>
+      roughen(
+        random,
+        along(9, (t) => onEdge(shrink(area, out), out * 20 + i * 1.57 + t * 1.9)),
+        7
+      )
+    );
+    pen.strands(laps, shade(base.color, 0.08), width);
+  }
+  strew(pen, grow(area, -6), [base], 1.05, 1.15);
+  strew(pen, grow(area, -16), toppings, coverFor(others, dish) * 0.5, 1.1);
+  times(3, () => {
+    const twirl = pen.at(...somewhereIn(random, shrink(area, 0.45)), random.angle());
+    twirl.strands(
+      times(60 / width, (i) =>
+        arc(random.about(0.4), random.between(3, 4.4), 22 + i * (width + 2.5))
+      ),
+      lighten(base.color, 0.08),
+      width
+    );
+  });
+  strew(pen, shrink(area, 0.8), toppings, coverFor(others, dish) * 0.65, 1.1);
+  sprinkle(pen, area, dish.garnishes);
+};
+
+export const porridge: DrawForm = (pen, area, dish) => {
+  const { random } = pen;
+  const [grain, others] = split(dish, [...GRAINS, 'lentil']);
+  const color =
+    dish.given ?? lighten(blendOf(dish.foods.filter((food) => !others.includes(food))), 0.1);
+  swirled(pen, area, color);
+  if (grain)
+    strew(pen, grow(area, -10), [{ ...grain, color: mix(grain.color, color, 0.6) }], 0.6, 1.2);
+  pen.fill(edgeOf(area, -6), color, 0.3);
+  pen.glow(-area.rx * 0.3, -area.ry * 0.35, 110, 80, WHITE, 0.2);
+  const start = random.angle();
+  others.slice(0, 4).forEach((food, i, toppings) => {
+    const out = toppings.length > 1 ? 0.42 : 0.1;
+    strew(
+      pen.at(...onEdge(shrink(area, out), start + (i * TURN) / Math.max(3, toppings.length))),
+      circle(area.ry * (0.68 - out / 2)),
+      [food],
+      1,
+      1.15
+    );
+  });
+  sprinkle(pen, area, dish.garnishes);
+};

@@ -1,0 +1,159 @@
+import { brightness, enrich, lighten, mix, shade, stain, vividness, WHITE } from '../canvas/color';
+import {
+  blob,
+  move,
+  ribbon,
+  roughen,
+  slab,
+  spine,
+  tapered,
+  times,
+  type Curve,
+} from '../canvas/geometry';
+import type { Finish, Pen } from '../canvas/pen';
+import { blendOf, GRAINS, isFine, sauced, type Dish } from '../food/dish';
+import { crustOf, type Food } from '../food/piece';
+import { pieceOf } from '../food/pieceOf';
+import { circle, grow, isBoxy, shrink, somewhereIn, type Area } from '../scene/area';
+import { grainBed } from '../scene/grains';
+import { colorOf, heap, pool } from '../scene/heap';
+
+/** What a patty, a batter or a filling is made of. */
+export interface Mixture {
+  inside: string;
+  outside: string;
+  /** Bits that show in it. */
+  flecks: Food[];
+  browned: boolean;
+  glaze: string | null;
+}
+
+export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
+  const within = dish.foods.filter((food) => !apart.includes(food) && food.cut !== 'garnish');
+  const bulk = within.filter(
+    (food) =>
+      food.grams > 40 &&
+      food.shape !== 'liquid' &&
+      (isFine(food) || food === dish.solids[0] || !dish.solids.includes(food))
+  );
+  const inside = enrich(blendOf(bulk.length > 0 ? bulk : within), 0.15);
+  const toasted = dish.browned ? mix(inside, crustOf(inside), 0.3) : inside;
+  const standsOut = (food: Food): boolean =>
+    Math.abs(brightness(food.color) - brightness(inside)) > 0.14 ||
+    vividness(food.color) > vividness(inside) + 0.15;
+  return {
+    inside,
+    outside:
+      dish.given && dish.cooked
+        ? mix(toasted, dish.given, brightness(dish.given) < 0.42 ? 0.3 : 0.6)
+        : toasted,
+    flecks: [...dish.solids, ...dish.garnishes]
+      .filter((food) => within.includes(food) && food.shape !== 'mince' && standsOut(food))
+      .slice(0, 3),
+    browned: dish.browned,
+    glaze: dish.saucy && dish.cooked && brightness(dish.sauce) < 0.45 ? dish.sauce : null,
+  };
+}
+
+export function speckle(
+  pen: Pen,
+  area: Area,
+  color: string,
+  count: number,
+  size: number,
+  opacity: number
+): void {
+  const { random } = pen;
+  const specks = times(count, () =>
+    move(
+      blob(random, size * random.between(0.6, 1.3), size * 0.62, 0.3, 5),
+      ...somewhereIn(random, area),
+      random.angle()
+    )
+  );
+  pen.fill(specks, color, opacity);
+}
+
+export function fleck(pen: Pen, area: Area, flecks: Food[], count: number, size = 9): void {
+  for (const food of flecks)
+    speckle(
+      pen,
+      area,
+      food.color,
+      count / Math.sqrt(flecks.length),
+      food.shape === 'herb' || food.shape === 'seed' ? size * 0.65 : size,
+      0.95
+    );
+}
+
+/** A golden top, with darker freckles. */
+export function toast(pen: Pen, area: Area, color: string, strength = 0.7): void {
+  const crust = crustOf(color);
+  pen.glow(0, 0, area.rx * 1.12, area.ry * 1.12, crust, strength);
+  speckle(pen, shrink(area, 0.85), shade(crust, 0.25), 16, Math.min(area.rx, area.ry) * 0.13, 0.36);
+}
+
+/** One shaped portion of a mixture. `top` is the part of it that faces up. */
+export function moulded(
+  pen: Pen,
+  shape: Curve,
+  top: Area,
+  mixture: Mixture,
+  finish: Finish = {}
+): void {
+  const { outside, glaze } = mixture;
+  pen.solid(shape, outside, { round: 0.36, lift: 8, edge: 1.8, ...finish, gloss: 0 });
+  if (mixture.browned) toast(pen, top, outside);
+  speckle(pen, top, lighten(outside, 0.4), 20, 5, 0.55);
+  fleck(pen, top, mixture.flecks, 10, 8);
+  if (glaze) {
+    const spill = blob(pen.random, top.rx * 0.85, top.ry * 0.8, 0.24, 13);
+    pen.fill(spill, stain(mix(glaze, outside, 0.2), '#ffb060', 0.4), 0.72);
+    pen.fill(
+      move(ribbon(spine(top.rx * 0.3, -9), tapered(4)), -top.rx * 0.2, -top.ry * 0.35, -0.4),
+      WHITE,
+      0.55
+    );
+  }
+  pen.gloss(shape, glaze ? 0.55 : 0.25);
+}
+
+export function paper(pen: Pen, area: Area): void {
+  if (area.unlined) return;
+  const sheet = isBoxy(area)
+    ? roughen(pen.random, slab(area.rx - 12, area.ry - 12, 5), 3)
+    : blob(pen.random, area.rx - 4, area.ry - 4, 0.02, 40);
+  pen.solid(sheet, '#ecd9b4', { round: 0, gloss: 0, lift: 2, edge: 0.6 });
+}
+
+/** What is served beside the portions, and is not in them. */
+export const sidesOf = (dish: Dish, main: Food | undefined = dish.solids[0]): Food[] =>
+  dish.solids.filter(
+    (food) => food !== main && !isFine(food) && food.grams >= 70 && pieceOf(food).radius < 70
+  );
+
+/** What portions lie on: their vegetables, their sauce, or else baking paper. */
+export function bed(pen: Pen, area: Area, dish: Dish, sides: Food[], wet = dish.saucy): void {
+  const grain = sides.find((food) => GRAINS.includes(food.shape));
+  const others = sauced(
+    dish,
+    0.3,
+    sides.filter((food) => food !== grain)
+  );
+  if (grain) grainBed(pen, area, grain);
+  else if (wet) pool(pen, area, dish.sauce);
+  else if (others.length === 0) paper(pen, area);
+  if (others.length > 0 && !grain)
+    heap(pen, grow(area, -3), others, wet ? dish.sauce : shade(colorOf(others), 0.4), 1.15);
+}
+
+export const ROUND_TOP = circle(72);
+
+/** Whether the dish is made with a sauce to sit in, and not merely seasoned. */
+export const hasGravy = (dish: Dish): boolean =>
+  dish.saucy &&
+  dish.foods
+    .filter(
+      (food) => (food.shape === 'liquid' || food.shape === 'paste') && brightness(food.color) < 0.6
+    )
+    .reduce((sum, food) => sum + food.grams, 0) >= 40;
