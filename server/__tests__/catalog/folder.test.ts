@@ -63,10 +63,11 @@ test.each([
   expect((await read({ ...SUPPER, [file]: content })).faults).toEqual([fault('', reason, file)]);
 });
 
-test('a table saved by a spreadsheet with semicolons and decimal commas reads the same', async () => {
+test('a table saved by a spreadsheet with semicolons, decimal commas and moved columns reads the same', async () => {
   const cellsOf = (row) => row.split(/,(?! pasta)/).map((cell) => cell.replaceAll('"', ''));
   const rows = TABLE.split('\n').map((row) =>
     cellsOf(row)
+      .reverse()
       .map((cell) => `"${cell.replace(/(\d)\.(\d)/, '$1,$2')}"`)
       .join(';')
   );

@@ -17,7 +17,6 @@ const SAFE_C: Record<RawClass, number> = {
   shellfish: 63,
 };
 const BOILING_C = 100;
-const CURED_SALT_PERCENT = 2;
 
 const safeC = ({ food }: Use): number =>
   food.group === 'poultry' ? SAFE_C.poultry : SAFE_C[food.raw!];
@@ -30,8 +29,7 @@ function visualTest({ food, cut }: Use): { pattern: RegExp; words: string } | nu
   if (food.raw === 'shellfish') return { pattern: /\b(opaque|opened)\b/i, words: 'opaque' };
   if (food.raw !== 'meat') return null;
   const thin =
-    food.saltPercent >= CURED_SALT_PERCENT ||
-    /\bthin/i.test(food.ingredient.name) ||
+    /\b(thin|bacon|pancetta)/i.test(food.ingredient.name) ||
     ['slices', 'strips', 'shreds'].includes(cut ?? '');
   return thin
     ? { pattern: /\bno (longer )?pink|\bcrisp/i, words: 'no pink remains' }

@@ -35,7 +35,7 @@ type Row = z.infer<typeof rowSchema> & { line: number };
 const COLUMNS = Object.keys(rowSchema.shape);
 
 function parseRows(csv: string, report: Report): Row[] {
-  const headerAt = csv.search(/^[" ]*id[" ]*[,;\t]/im);
+  const headerAt = csv.search(/^.*\bid\b/im);
   if (headerAt < 0) {
     report(1, `Start the table with this header: ${COLUMNS.join(',')}`);
     return [];
