@@ -212,6 +212,14 @@ describe('steps', () => {
     expect(steps[3].toolIds).toEqual(['tray']);
   });
 
+  test('cooked food is packed from its pan, not from the bowl that it came from raw', async () => {
+    const { steps } = await compile([
+      'prep | Beat the @eggs{4} in a #bowl{}. ~{1%min}',
+      'stove done | Heat a #pan{} and stir in the eggs from the #bowl{} until set. ~{4%min}',
+    ]);
+    expect(steps[2].toolIds).toEqual(['pan']);
+  });
+
   test('a wait overlaps other work in the total time', async () => {
     const recipe = await compile([
       'stove stand 0 | Boil @rice{150%g} in a #saucepan{}. ~{3%min}',

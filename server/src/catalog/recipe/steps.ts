@@ -1,9 +1,10 @@
 import type { Amount, Step } from '@meal-prep/core/catalog/schema';
 import { isRaw, type Residue } from '@meal-prep/core/catalog/vocabulary';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import type { Use } from '../source/amounts';
-import { heatsFood, isPreheat, type LinkedStep, vesselsIn } from './graph';
+import { heatedVessels, heatsFood, isPreheat, type LinkedStep, vesselsIn } from './graph';
 import type { TracedStep } from './rawFood';
 import { residueOf } from './residue';
 
@@ -38,7 +39,9 @@ function heldTools(steps: TracedStep[], residues: Residue[]): string[][] {
   const held = steps.map(({ toolIds }) => [...toolIds]);
   const restingIn = new Map<LinkedStep, string | undefined>();
   for (const step of steps) {
-    const named = vesselsIn(step).at(-1);
+    // Cooked food never rests in the bowl that it came from raw.
+    const unfit = step.done ? difference(step.soiledToolIds, heatedVessels(step)) : [];
+    const named = difference(vesselsIn(step), unfit).at(-1);
     restingIn.set(step, named);
     for (const parent of step.parents) {
       const vessel = restingIn.get(parent);
