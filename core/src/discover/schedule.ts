@@ -15,8 +15,10 @@ function currentRunStart({ startsAt, endsAt, yearly }: Feature, today: string): 
   const elapsed = yearOf(today) - yearOf(startsAt);
   // A run that spans New Year began last year.
   const shifts = yearly ? [elapsed, elapsed - 1, 0].filter((years) => years >= 0) : [0];
+  // A run to the end of February takes in the leap day, so that weekly features leave no gap.
+  const lastDay = yearly ? endsAt.replace(/-02-28$/, '-02-29') : endsAt;
   const shift = shifts.find(
-    (years) => yearsLater(startsAt, years) <= today && today <= yearsLater(endsAt, years)
+    (years) => yearsLater(startsAt, years) <= today && today <= yearsLater(lastDay, years)
   );
   return shift === undefined ? undefined : yearsLater(startsAt, shift);
 }

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AvoidButton } from '@/components/discover/AvoidButton';
 import { HomeRows } from '@/components/discover/HomeRows';
 import { OfflineBanner } from '@/components/discover/OfflineBanner';
 import { Results } from '@/components/discover/Results';
 import { SearchField } from '@/components/discover/SearchField';
 import { HomeSkeleton } from '@/components/discover/Skeletons';
 import { Unavailable } from '@/components/discover/Unavailable';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { useSuitableRecipes } from '@/hooks/useAvoidance';
@@ -19,12 +18,7 @@ export function DiscoverScreen(): ReactElement {
   const browsing = useBrowsing(useSuitableRecipes());
   const searching = browsing.searched !== '';
   return (
-    <Screen
-      title={<Wordmark />}
-      actions={
-        <IconButton icon="slash" label="Foods I avoid" onPress={() => router.push('/avoid')} />
-      }
-    >
+    <Screen title={<Wordmark />} actions={<AvoidButton />}>
       <SearchField
         label="Search recipes"
         placeholder="Search by dish or ingredient"

@@ -20,6 +20,12 @@ const termOf = (text: string, words: string[], corrected = false): Term => ({
   readings: [...new Set(words.map(stemOf))].map((stem) => [stem]),
 });
 
+/** "Stirfry" as two words that the catalog knows. */
+const splitsOf = ({ dictionary }: SearchIndex, word: string): string[][] =>
+  Array.from(word, (_, at) => [word.slice(0, at), word.slice(at)])
+    .filter((halves) => halves.every((half) => half.length > 2 && dictionary.has(half)))
+    .map((halves) => halves.map(stemOf));
+
 function readWord(index: SearchIndex, word: string): Term {
   // A whole food is not the start of another: "egg" is no eggplant, and "pear" no pearl barley.
   if (index.foodNouns.has(stemOf(word))) return termOf(word, [word]);
@@ -28,7 +34,8 @@ function readWord(index: SearchIndex, word: string): Term {
     return termOf(word, [word, ...completions]);
   }
   const corrections = index.dictionary.corrections(word);
-  return corrections.length > 0 ? termOf(corrections[0], corrections, true) : termOf(word, []);
+  if (corrections.length > 0) return termOf(corrections[0], corrections, true);
+  return { text: word, corrected: false, readings: splitsOf(index, word) };
 }
 
 /** The longest run of the first words that is one food ("spring onion") or one word ("meat balls"). */

@@ -1,11 +1,14 @@
 import { router, type Href } from 'expo-router';
 import { Children, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, TOUCH_SIZE } from '@/theme';
 import { CARD_GAP } from './cardStyles';
+
+/** A mouse cannot swipe, so a row with no "See all" keeps its scrollbar in a browser. */
+export const NEEDS_SCROLLBAR = Platform.OS === 'web';
 
 interface HeadingProps {
   title: string;
@@ -55,7 +58,7 @@ export function CardRow({ detail, cardWidth, children, ...heading }: Props): Rea
       <ScrollView
         ref={scroller}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={NEEDS_SCROLLBAR && !heading.href}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={rowStyles.cards}
       >

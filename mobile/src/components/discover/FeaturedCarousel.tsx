@@ -12,7 +12,7 @@ import Animated, {
 import { useCardLayout } from '@/hooks/useCardLayout';
 import type { WithRecipes } from '@/hooks/useCollections';
 import { colors, corners, space } from '@/theme';
-import { RowHeading, rowStyles } from './CardRow';
+import { NEEDS_SCROLLBAR, RowHeading, rowStyles } from './CardRow';
 import { CARD_GAP } from './cardStyles';
 import { MosaicCard } from './MosaicCard';
 
@@ -59,7 +59,7 @@ export function FeaturedCarousel({ features }: { features: WithRecipes<Feature>[
         scrollEventThrottle={16}
         snapToInterval={width + CARD_GAP}
         decelerationRate="fast"
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={NEEDS_SCROLLBAR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={rowStyles.cards}
       >

@@ -9,12 +9,12 @@ import { ChipGroup } from './ChipGroup';
 import { SwitchChips } from './SwitchChips';
 
 const LIMITS = [
-  { field: 'maxTotalMin', title: 'Total time, at most', unit: 'min', values: [15, 30, 45, 60] },
+  { field: 'maxTotalMin', title: 'Total time, at most', unit: 'min', values: [15, 30, 60] },
   {
     field: 'minKeepDays',
     title: 'Keeps in the fridge, at least',
     unit: 'days',
-    values: [2, 3, 4, 5],
+    values: [3, 4, 5],
   },
 ] as const;
 

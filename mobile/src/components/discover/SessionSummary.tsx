@@ -12,23 +12,25 @@ import { usePlan } from '@/hooks/usePlan';
 import { usePremium } from '@/hooks/usePremium';
 import { colors, corners, space } from '@/theme';
 
-function Figure({
-  icon,
-  value,
-  detail,
-}: {
+interface FigureProps {
   icon: IconName;
   value: string;
-  detail: string;
-}): ReactElement {
+  meaning: string;
+  against: string;
+}
+
+function Figure({ icon, value, meaning, against }: FigureProps): ReactElement {
   return (
     <View style={styles.figure}>
       <Icon name={icon} />
       <Text variant="heading" centered>
         {value}
       </Text>
+      <Text variant="small" centered>
+        {meaning}
+      </Text>
       <Text variant="tiny" color="muted" centered>
-        {detail}
+        {against}
       </Text>
     </View>
   );
@@ -50,14 +52,21 @@ export function SessionSummary({ portions }: { portions: Portion[] }): ReactElem
         <Figure
           icon="clock"
           value={lengthOf(merged.minutes)}
-          detail={`merged, against ${lengthOf(separate.minutes)} separately`}
+          meaning="merged"
+          against={`${lengthOf(separate.minutes)} separately`}
         />
         <Figure
           icon="droplet"
           value={countOf(merged.washes, 'wash', 'washes')}
-          detail={`against ${separate.washes} separately`}
+          meaning="in all"
+          against={`${separate.washes} separately`}
         />
-        <Figure icon="shopping-cart" value={countOf(lines, 'item')} detail="on one shopping list" />
+        <Figure
+          icon="shopping-cart"
+          value={countOf(lines, 'item')}
+          meaning="to buy"
+          against="on one list"
+        />
       </View>
       {!premium && (
         <Text variant="tiny" color="muted" centered style={styles.premium}>
@@ -71,6 +80,6 @@ export function SessionSummary({ portions }: { portions: Portion[] }): ReactElem
 const styles = StyleSheet.create({
   waiting: { height: 140, borderRadius: corners.card },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figure: { flexGrow: 1, flexBasis: 80, alignItems: 'center', gap: 2 },
+  figure: { flexGrow: 1, flexBasis: 80, alignItems: 'center' },
   premium: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.faint },
 });

@@ -1,5 +1,5 @@
 import type { Portion } from '@meal-prep/core/cooking/session';
-import { countOf, lengthOf } from '@meal-prep/core/cooking/words';
+import { lengthOf } from '@meal-prep/core/cooking/words';
 import type { Companion } from '@meal-prep/core/discover/alongside';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +9,10 @@ import { useCardLayout } from '@/hooks/useCardLayout';
 import { useCompanions } from '@/hooks/useCompanions';
 import { space } from '@/theme';
 
-const noteOf = ({ addedMin, newIngredients }: Companion): string =>
-  `Adds about ${lengthOf(addedMin)} and ${newIngredients > 0 ? countOf(newIngredients, 'ingredient') : 'no shopping'}`;
+function noteOf({ addedMin, newIngredients }: Companion): string {
+  const time = addedMin > 0 ? `About ${lengthOf(addedMin)} more` : 'Fits in the waiting time';
+  return `${time}\n${newIngredients > 0 ? `${newIngredients} more to buy` : 'Nothing more to buy'}`;
+}
 
 export function CookAlongside(portion: Portion): ReactElement | null {
   const companions = useCompanions(portion);
@@ -20,7 +22,7 @@ export function CookAlongside(portion: Portion): ReactElement | null {
     <View role="region" aria-label="Cook alongside" style={styles.fullWidth}>
       <CardRow
         title="Cook alongside"
-        detail="What adds least to one merged session of this dish and your To Cook list."
+        detail="These add least work and shopping to this dish and the rest of To Cook."
         cardWidth={cardWidth}
       >
         {companions.map((companion) => (
