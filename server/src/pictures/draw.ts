@@ -6,7 +6,7 @@ import { dishOf } from './food/dish';
 import { Progress } from './food/progress';
 import { DRAW_FORM } from './forms/forms';
 import { HOLDERS } from './scene/containers';
-import { drawProps } from './scene/props';
+import { drawCutlery, drawProduce } from './scene/props';
 import { drawCloth, drawSurface, themeOf } from './scene/table';
 import type { Subject } from './source';
 import { drawStep } from './steps/drawStep';
@@ -27,10 +27,14 @@ function drawDish(pen: Pen, subject: Subject): void {
   const side = pen.random.pick([-1, 1]);
   drawSurface(pen, theme);
   drawCloth(pen, theme, side);
-  drawProps(pen, theme, side, subject.form, dish, progress.fresh());
+  drawProduce(pen, theme, side, dish, progress.fresh());
   HOLDERS[subject.container](pen, theme, (inside, area) =>
     DRAW_FORM[subject.form](inside, area, dish)
   );
+  const roomBeside =
+    subject.container === 'bowl' || subject.container === 'tub' || subject.container === 'jar';
+  if (roomBeside)
+    drawCutlery(pen.at(side * 342, -70, Math.PI / 2 - side * 0.06), theme, subject.form, dish);
 }
 
 /** The SVG of a recipe's finished dish, or of the step with this order. */

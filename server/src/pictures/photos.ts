@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import sharp from 'sharp';
+import { encode } from './encode';
 import { SIZES, type Size, type StoredPhoto } from './source';
 
 const MAX_MEGABYTES = 30;
@@ -30,15 +31,17 @@ async function readPhoto(file: string): Promise<Buffer> {
   return bytes;
 }
 
-function resize(original: Buffer, size: Size): Promise<Buffer> {
-  const { width, height, quality } = SIZES[size];
-  // sharp leaves out all metadata unless it is asked to keep it.
-  return sharp(original, { failOn: 'error' })
+async function resize(original: Buffer, size: Size): Promise<Buffer> {
+  // Bare pixels carry none of the original's metadata.
+  const pixels = await sharp(original, { failOn: 'error' })
     .autoOrient()
-    .resize(width, height, { fit: 'cover' })
+    .resize(SIZES[size].width, SIZES[size].height, { fit: 'cover' })
     .flatten({ background: 'white' })
-    .webp({ quality })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
     .toBuffer();
+  return encode(pixels, size);
 }
 
 /** An editor's photo in both sizes: upright, cropped to 4:3 and without metadata. */

@@ -1,5 +1,5 @@
+import { type Recipe } from '@meal-prep/core/catalog/schema';
 import { createHash } from 'node:crypto';
-import { isKit, type Recipe } from '@meal-prep/core/catalog/schema';
 import type { CompiledRecipe } from '../catalog/types';
 import { DRAWING_VERSION, placeholderColor } from './draw';
 import { averageColor, processPhoto } from './photos';
@@ -17,7 +17,7 @@ export function subjectOf({ recipe, drawing }: CompiledRecipe): Subject {
   return {
     ...drawing,
     id: recipe.id,
-    raw: isKit(recipe),
+
     steps: recipe.steps.map(({ order, text, kind, toolIds, dependsOn, ingredientIds }) => ({
       order,
       text,

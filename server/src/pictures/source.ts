@@ -5,8 +5,8 @@ import type { Drawing } from '../catalog/types';
 export const DISH = 0;
 
 export const SIZES = {
-  card: { width: 560, height: 420, quality: 66 },
-  full: { width: 1120, height: 840, quality: 78 },
+  card: { width: 480, height: 360, quality: 54, maxBytes: 20_000 },
+  full: { width: 1120, height: 840, quality: 76, maxBytes: 200_000 },
 } as const;
 export type Size = keyof typeof SIZES;
 
@@ -18,8 +18,7 @@ export type DrawnStep = Pick<
 /** All that a recipe's drawings depend on. */
 export interface Subject extends Drawing {
   id: string;
-  /** A freezer kit is packed raw. */
-  raw: boolean;
+
   steps: DrawnStep[];
 }
 

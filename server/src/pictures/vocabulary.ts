@@ -131,5 +131,11 @@ export const SHAPES = [
   'bead',
   'oat',
   'pastry',
+  'soft-leaf',
+  'frond',
+  'kernel',
+  'banana',
+  'strawberry',
+  'ball',
 ] as const;
 export type Shape = (typeof SHAPES)[number];

@@ -1,12 +1,21 @@
-import { colord, type HslColor } from 'colord';
-
 export const INK = '#1a1a1d';
 export const WHITE = '#ffffff';
 
+// Every colour is #rrggbb. A picture mixes thousands, too many for a general colour parser.
+function channelsOf(color: string): { r: number; g: number; b: number } {
+  const value = parseInt(color.slice(1), 16);
+  return { r: value >> 16, g: (value >> 8) & 255, b: value & 255 };
+}
+
+const byte = (channel: number): number => Math.max(0, Math.min(255, Math.round(channel)));
+
+const hexOf = (r: number, g: number, b: number): string =>
+  `#${((1 << 24) | (byte(r) << 16) | (byte(g) << 8) | byte(b)).toString(16).slice(1)}`;
+
 function blend(first: string, second: string, channel: (a: number, b: number) => number): string {
-  const a = colord(first).rgba;
-  const b = colord(second).rgba;
-  return colord({ r: channel(a.r, b.r), g: channel(a.g, b.g), b: channel(a.b, b.b) }).toHex();
+  const a = channelsOf(first);
+  const b = channelsOf(second);
+  return hexOf(channel(a.r, b.r), channel(a.g, b.g), channel(a.b, b.b));
 }
 
 export const mix = (from: string, to: string, amount: number): string =>
@@ -18,39 +27,43 @@ export const stain = (color: string, sauce: string, amount: number): string =>
 
 /** Shadows in food run warm and rich. Grey ones look stale. */
 export function shade(color: string, amount: number): string {
-  const { r, g, b } = colord(color).rgba;
+  const { r, g, b } = channelsOf(color);
   const [red, green] = g > r ? [1.1, 0.85] : [0.68, 1.05];
   const blue = b > r && b > g ? 0.8 : 1.4;
   const left = 1 - amount;
-  return colord({
-    r: r * left ** (blue < 1 ? 1 : red),
-    g: g * left ** green,
-    b: b * left ** blue,
-  }).toHex();
+  return hexOf(r * left ** (blue < 1 ? 1 : red), g * left ** green, b * left ** blue);
 }
 
 export function lighten(color: string, amount: number): string {
-  const { r, g, b } = colord(color).rgba;
-  const gain = 1 + amount * 0.7;
-  return mix(colord({ r: r * gain, g: g * gain, b: b * gain }).toHex(), '#fffbe6', amount * 0.45);
+  const { r, g, b } = channelsOf(color);
+  // Dark colours gain more and take less white, which would turn them milky.
+  const level = brightness(color);
+  const gain = 1 + amount * (1.35 - level);
+  return mix(hexOf(r * gain, g * gain, b * gain), '#fffbe6', amount * 0.55 * level);
 }
 
+/** More colourful, by pushing each channel away from grey. */
 export function enrich(color: string, amount: number): string {
-  const { h, s, l }: HslColor = colord(color).toHsl();
-  return colord({ h, s: s * (1 + amount), l }).toHex();
+  const { r, g, b } = channelsOf(color);
+  const grey = (r + g + b) / 3;
+  const push = (channel: number): number => channel + (channel - grey) * amount * 0.7;
+  return hexOf(push(r), push(g), push(b));
 }
 
 /** From 0 for black to 1 for white. */
-export const brightness = (color: string): number => colord(color).brightness();
+export function brightness(color: string): number {
+  const { r, g, b } = channelsOf(color);
+  return (r * 0.299 + g * 0.587 + b * 0.114) / 255;
+}
 
 export function isGreen(color: string): boolean {
-  const { h, s } = colord(color).toHsl();
-  return h > 62 && h < 170 && s > 15;
+  const { r, g, b } = channelsOf(color);
+  return g > r && g > b + 15;
 }
 
 /** How far a colour is from grey, from 0 to 1. */
 export function vividness(color: string): number {
-  const { r, g, b } = colord(color).rgba;
+  const { r, g, b } = channelsOf(color);
   return (Math.max(r, g, b) - Math.min(r, g, b)) / 255;
 }
 

@@ -7,8 +7,11 @@ export type Curve = Point[];
 
 export const TURN = Math.PI * 2;
 
-export const times = <T>(count: number, make: (index: number) => T): T[] =>
-  Array.from({ length: Math.max(0, Math.round(count)) }, (_, index) => make(index));
+export function times<T>(count: number, make: (index: number) => T): T[] {
+  const made: T[] = [];
+  for (let index = 0; index < Math.round(count); index++) made.push(make(index));
+  return made;
+}
 
 /** `count` values made from 0 to 1, both included. */
 export const along = <T>(count: number, make: (t: number) => T): T[] =>
@@ -28,8 +31,12 @@ export const points = (...xy: number[]): Curve =>
   times(xy.length / 2, (i) => [xy[i * 2], xy[i * 2 + 1]]);
 
 export function move(curve: Curve, x: number, y: number, angle = 0, scale = 1): Curve {
-  const [cos, sin] = polar(angle, scale);
-  return curve.map(([px, py]) => [x + px * cos - py * sin, y + px * sin + py * cos]);
+  const cos = Math.cos(angle) * scale;
+  const sin = Math.sin(angle) * scale;
+  return curve.map((point) => [
+    x + point[0] * cos - point[1] * sin,
+    y + point[0] * sin + point[1] * cos,
+  ]);
 }
 
 export const scaled = (curve: Curve, sx: number, sy = sx): Curve =>
@@ -72,8 +79,8 @@ export const towards = ([ax, ay]: Point, [bx, by]: Point, t: number): Point => [
   ay + (by - ay) * t,
 ];
 
-export const distance = ([ax, ay]: Point, [bx, by]: Point): number =>
-  Math.sqrt((bx - ax) ** 2 + (by - ay) ** 2);
+export const distance = (a: Point, b: Point): number =>
+  Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
 
 /** A polygon with straight sides and softened corners. */
 export const rounded = (corners: Curve, radius: number): Curve =>

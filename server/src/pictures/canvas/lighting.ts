@@ -1,4 +1,4 @@
-import { normals, type Curve, type Point } from './geometry';
+import { distance, normals, times, type Curve, type Point } from './geometry';
 
 /** Towards the light, which is at the top left of every picture. */
 const LIGHT: Point = [-0.6, -0.8];
@@ -45,22 +45,22 @@ export class Relief {
     const count = this.shape.length;
     const lit = this.outward.map(facing);
     const brightest = lit.indexOf(Math.max(...lit));
-    const reach = count > 26 ? 2 : 1;
-    const inside = (step: number, by: number): Point => {
-      const i = (brightest + step + count) % count;
-      return [
-        this.shape[i][0] - this.outward[i][0] * by,
-        this.shape[i][1] - this.outward[i][1] * by,
-      ];
-    };
-    const middle = inset + width / 2;
-    return [
-      inside(-reach, middle),
-      inside(1 - reach, inset),
-      inside(reach - 1, inset),
-      inside(reach, middle),
-      inside(reach - 1, inset + width),
-      inside(1 - reach, inset + width),
-    ];
+    const at = (step: number): number => (brightest + step + count) % count;
+    let reach = 1;
+    while (
+      reach < count / 6 &&
+      distance(this.shape[at(-reach)], this.shape[at(reach)]) < this.thickness * 1.7
+    )
+      reach++;
+    const side = (sign: number): Curve =>
+      times(reach * 2, (k) => {
+        const i = at(sign * (k - reach));
+        const by = inset + (width / 2) * (1 + (k ? sign : 0));
+        return [
+          this.shape[i][0] - this.outward[i][0] * by,
+          this.shape[i][1] - this.outward[i][1] * by,
+        ];
+      });
+    return side(1).concat(side(-1));
   }
 }

@@ -27,17 +27,28 @@ export class Pen {
   constructor(
     private readonly sheet: Sheet,
     readonly random: Random,
-    private readonly place = { x: 0, y: 0, angle: 0, scale: 1 }
+    private readonly place = { x: 0, y: 0, angle: 0, scale: 1 },
+    private readonly detailed = true
   ) {}
 
   at(x: number, y: number, angle = 0, scale = 1): Pen {
     const [[sheetX, sheetY]] = this.onSheet([[x, y]])[0];
-    return new Pen(this.sheet, this.random, {
-      x: sheetX,
-      y: sheetY,
-      angle: this.place.angle + angle,
-      scale: this.place.scale * scale,
-    });
+    return new Pen(
+      this.sheet,
+      this.random,
+      {
+        x: sheetX,
+        y: sheetY,
+        angle: this.place.angle + angle,
+        scale: this.place.scale * scale,
+      },
+      this.detailed
+    );
+  }
+
+  /** A pen for what lies under other things. It leaves out shading and marks, to save time. */
+  rough(): Pen {
+    return new Pen(this.sheet, this.random, this.place, false);
   }
 
   fill(shapes: Curves, color: string, opacity = 1): void {
@@ -45,7 +56,8 @@ export class Pen {
   }
 
   line(lines: Curves, color: string, width: number, opacity = 1): void {
-    this.sheet.stroke(this.onSheet(lines), false, color, width * this.place.scale, opacity);
+    if (this.detailed)
+      this.sheet.stroke(this.onSheet(lines), false, color, width * this.place.scale, opacity);
   }
 
   outline(shapes: Curves, color: string, width: number, opacity = 1): void {
@@ -80,10 +92,14 @@ export class Pen {
 
   /** A lit object: its shadow, outline, shaded side, face and gloss. */
   solid(shapes: Curves, color: string, finish: Finish = {}): void {
-    const { round = 0.36, gloss = 0.5, lift = 4, edge = 1.4, side = shade(color, 0.17) } = finish;
+    const { round = 0.36, gloss = 0.5, lift = 4, edge = 1.4, side = shade(color, 0.2) } = finish;
     const reliefs = this.onSheet(shapes).map((shape) => new Relief(shape));
     const layer = (part: (relief: Relief) => Curve, paint: string, opacity = 1): void =>
       this.sheet.fill(reliefs.map(part), paint, opacity);
+    if (!this.detailed) {
+      if (edge > 0) layer((relief) => relief.grown(edge + 0.6, 1.5), shade(side, 0.2));
+      return layer((relief) => relief.shape, color);
+    }
     const graded = reliefs.length === 1 && reliefs[0].thickness > SMALLEST_GRADIENT;
 
     if (lift > 0) layer((relief) => relief.grown(edge + lift * 0.35, lift), SHADOW, 0.24);
@@ -93,7 +109,7 @@ export class Pen {
       (relief) => relief.face(relief.thickness * round),
       graded
         ? this.sheet.radial(0.32, 0.62, [
-            [0, lighten(color, 0.22)],
+            [0, lighten(color, 0.32)],
             [1, color],
           ])
         : color
@@ -123,12 +139,16 @@ export class Pen {
       );
     pass(0.7, shade(color, 0.42), thick + 2.8);
     pass(0, color, thick);
-    if (thick > 5) pass(-thick * 0.17, lighten(color, 0.35), thick * 0.3);
+    if (thick > 7 && this.detailed) pass(-thick * 0.17, lighten(color, 0.35), thick * 0.3);
   }
 
   private shine(reliefs: Relief[], strength: number): void {
+    if (!this.detailed) return;
     const glints = reliefs.map((relief) =>
-      relief.glint(Math.min(9, relief.thickness * 0.24), Math.min(6, 1.4 + relief.thickness * 0.17))
+      relief.glint(
+        Math.min(9, relief.thickness * 0.24),
+        Math.min(6.5, 1.6 + relief.thickness * 0.16)
+      )
     );
     this.sheet.fill(glints, WHITE, strength);
   }

@@ -1,4 +1,5 @@
 import type { Curve } from './geometry';
+import { type Point } from './geometry';
 
 export const WIDTH = 800;
 export const HEIGHT = 600;
@@ -8,17 +9,26 @@ const PRECISION = 4;
 
 const whole = (value: number): number => Math.round(value * PRECISION);
 
+const written = (point: Point): string => `${whole(point[0])} ${whole(point[1])}`;
+
+const midway = (a: Point, b: Point): string =>
+  `${whole((a[0] + b[0]) / 2)} ${whole((a[1] + b[1]) / 2)}`;
+
 /** Quadratic curves through the midpoints between control points. */
 function pathOf(curve: Curve, closed: boolean): string {
-  const last = curve.length - 1;
-  const at = (i: number): string => `${whole(curve[i][0])} ${whole(curve[i][1])}`;
-  const midway = (i: number, j: number): string =>
-    `${whole((curve[i][0] + curve[j][0]) / 2)} ${whole((curve[i][1] + curve[j][1]) / 2)}`;
-  if (last < 2) return `M${at(0)}L${at(last)}`;
-  let path = closed ? `M${midway(last, 0)}Q${at(0)} ${midway(0, 1)}` : `M${at(0)}Q`;
-  for (let i = 1; i < last; i++)
-    path += ` ${at(i)} ${closed || i < last - 1 ? midway(i, i + 1) : at(last)}`;
-  return closed ? `${path} ${at(last)} ${midway(last, 0)}Z` : path;
+  const [first, second] = curve;
+  const last = curve[curve.length - 1];
+  if (curve.length < 3) return `M${written(first)}L${written(last)}`;
+  let path = closed
+    ? `M${midway(last, first)}Q${written(first)} ${midway(first, second)}`
+    : `M${written(first)}Q`;
+  for (let i = 1; i < curve.length - 1; i++) {
+    path +=
+      closed || i < curve.length - 2
+        ? ` ${written(curve[i])} ${midway(curve[i], curve[i + 1])}`
+        : ` ${written(curve[i])} ${written(last)}`;
+  }
+  return closed ? `${path} ${written(last)} ${midway(last, first)}Z` : path;
 }
 
 const translucent = (name: string, opacity: number): string =>

@@ -1,4 +1,4 @@
-import { lighten, shade } from '../canvas/color';
+import { lighten, mix, shade } from '../canvas/color';
 import {
   arc,
   around,
@@ -16,7 +16,7 @@ import {
   tapered,
   times,
 } from '../canvas/geometry';
-import { cluster, dress, morsel, piece, resized, skinOf } from './piece';
+import { cluster, crustOf, dress, morsel, piece, resized, skinOf } from './piece';
 
 // What any firm food looks like under the knife.
 
@@ -112,4 +112,14 @@ export const dollop = piece(46, 50, (pen, food) => {
     shade(food.color, 0.16)
   );
   dress(pen, { ...food, browned: false }, 30, 26);
+});
+
+/** A small potato, with its cut side up or down. */
+export const halved = piece(40, 48, (pen, food) => {
+  const shape = blob(pen.random, 48, 37, 0.07);
+  const skin = food.browned ? mix(skinOf(food), crustOf(food.color), 0.4) : skinOf(food);
+  pen.solid(shape, skin, { gloss: 0.3 });
+  if (pen.random.chance(0.25)) return;
+  pen.fill(move(scaled(shape, 0.88, 0.8), 0, -3), lighten(food.color, 0.12));
+  dress(pen, food, 34, 24);
 });

@@ -1,4 +1,13 @@
-import { average, brightness, enrich, isGreen, mix, stain, vividness } from '../canvas/color';
+import {
+  average,
+  brightness,
+  enrich,
+  isGreen,
+  lighten,
+  mix,
+  stain,
+  vividness,
+} from '../canvas/color';
 import type { Cut, Shape } from '../vocabulary';
 import type { Food } from './piece';
 
@@ -22,6 +31,7 @@ export interface Dish {
 export const MEATS: Shape[] = ['meat', 'mince', 'drumstick', 'sausage', 'rasher'];
 export const GRAINS: Shape[] = ['grain', 'bead', 'oat'];
 export const NOODLES: Shape[] = ['noodle', 'thick-noodle'];
+const SCATTERED: Shape[] = ['herb', 'soft-leaf', 'frond', 'seed', 'kernel'];
 const FLUIDS: Shape[] = ['liquid', 'paste', 'oil', 'powder'];
 const FINE_CUTS: (Cut | null)[] = ['minced', 'grated', 'mashed', 'crumbled', 'dice', 'flakes'];
 
@@ -42,8 +52,7 @@ const isSeen = (food: Food): boolean =>
 
 const isGarnish = (food: Food): boolean =>
   food.cut === 'garnish' ||
-  food.shape === 'herb' ||
-  food.shape === 'seed' ||
+  SCATTERED.includes(food.shape) ||
   (food.grams < SEASONING_GRAMS && ['chilli', 'scallion', 'flake', 'nut'].includes(food.shape));
 
 /** A spoon of soy sauce or turmeric colours more than a cup of milk, and water not at all. */
@@ -62,6 +71,10 @@ export const blendOf = (foods: Food[]): string =>
     }))
   );
 
+/** Dark sauces are lifted, as they are by the light on them. */
+const glistening = (color: string): string =>
+  enrich(lighten(color, Math.max(0, 0.45 - brightness(color)) * 0.8), 0.15);
+
 export function dishOf(foods: Food[], given: string | null): Dish {
   const seen = foods.filter(isSeen).sort((a, b) => b.grams - a.grams);
   const pieces = seen.filter((food) => !isGarnish(food));
@@ -74,7 +87,7 @@ export function dishOf(foods: Food[], given: string | null): Dish {
     foods,
     solids: pieces.filter((food) => food.grams >= least),
     garnishes: seen.filter(isGarnish),
-    sauce: given ?? enrich(average([...tints, { color: PALE_BROTH, weight: 25 }]), 0.25),
+    sauce: glistening(given ?? average([...tints, { color: PALE_BROTH, weight: 25 }])),
     saucy: given !== null || strength > 30 + gramsOf(pieces) / 25,
     given,
     blend: blendOf(foods.filter((food) => food.cut !== 'garnish')),
@@ -85,10 +98,15 @@ export function dishOf(foods: Food[], given: string | null): Dish {
 
 /** The food with sauce on it. Greens keep most of their colour, as they do on the plate. */
 export function coated(food: Food, sauce: string, amount: number): Food {
-  const taken = amount * (isGreen(food.color) ? 0.3 : 1);
-  // Thin sauce is golden where thick sauce is nearly black.
-  const film = brightness(sauce) < 0.42 ? enrich(mix(sauce, '#e08a2e', 0.42), 0.15) : sauce;
-  const color = mix(stain(food.color, film, taken * 0.75), film, taken * 0.3);
+  const taken = amount * (isGreen(food.color) ? 0.25 : Math.min(1, brightness(food.color) * 1.25));
+  // A thin film of any dark or red sauce is golden.
+  const film =
+    brightness(sauce) < 0.55 && !isGreen(sauce) ? enrich(mix(sauce, '#f59a23', 0.5), 0.15) : sauce;
+  const color = mix(
+    stain(food.color, film, taken * 0.6),
+    film,
+    amount * (isGreen(food.color) ? 0.06 : 0.36)
+  );
   return { ...food, color, coat: amount > 0.3 && !isGreen(food.color) ? sauce : null };
 }
 

@@ -2,11 +2,9 @@ import { brightness, lighten, mix, shade } from '../canvas/color';
 import {
   along,
   around,
-  blob,
   dot,
   mirrored,
   move,
-  oval,
   points,
   polar,
   ribbon,
@@ -151,26 +149,4 @@ export const mushroom = piece(36, 42, (pen, food) => {
   pen.solid(move(slab(22, 12, 5), 22, 0), lighten(food.color, 0.2), { gloss: 0 });
   const cap = mirrored(points(-38, -12, -28, -32, -6, -42, 14, -38, 15, -14));
   morsel(pen, { ...food, color: skinOf(food) }, cap, [16, 24], { round: 0.5 });
-});
-
-/** A few leaves of a soft herb. */
-export const sprig = piece(20, 26, (pen, food) => {
-  const { random } = pen;
-  const leaves = times(random.pick([2, 3, 3]), (i) =>
-    move(move(roughen(random, ribbon(spine(15, 3, 0, 6), tapered(10)), 2), 15, 0), 0, 0, i * 1.35)
-  );
-  pen.solid(leaves, food.color, { round: 0.8, lift: 2.5, gloss: 0.25, edge: 1 });
-});
-
-export const chopped = piece(18, 24, (pen, food) => {
-  const flecks = cluster(pen, 4, 26, () => blob(pen.random, 8, 5, 0.4, 5));
-  pen.solid(flecks, food.color, { round: 0, lift: 0, gloss: 0, edge: 0.7 });
-});
-
-/** Of spring onion, chilli or olive. */
-export const ringlets = piece(18, 24, (pen, food) => {
-  const rings = cluster(pen, 2, 34, () => oval(10, 7.5));
-  const color = food.shape === 'scallion' ? '#6fb53f' : food.color;
-  pen.outline(rings, shade(color, 0.42), 7);
-  pen.outline(rings, pen.random.chance(0.35) ? lighten(color, 0.4) : color, 4.4);
 });

@@ -47,7 +47,7 @@ export const skinOf = (food: Food): string => food.skin ?? shade(food.color, 0.1
 export const unpeeled = (food: Food): Food => ({ ...food, color: food.skin ?? food.color });
 
 export const crustOf = (color: string): string =>
-  mix(stain(color, '#b5560f', 0.85), '#8a3d0e', 0.4);
+  mix(stain(color, '#c8660f', 0.85), '#a04a0a', 0.4);
 
 /** Browning and clinging sauce, within `rx` and `ry` of the origin. */
 export function dress(pen: Pen, food: Food, rx: number, ry: number): void {
@@ -71,12 +71,12 @@ export function dress(pen: Pen, food: Food, rx: number, ry: number): void {
     pen.glow(
       random.about(rx * 0.2),
       random.about(ry * 0.2),
-      rx * 0.9,
-      ry * 0.9,
+      rx * 1.1,
+      ry * 1.1,
       crustOf(food.color),
-      random.between(0.3, 0.75)
+      random.between(0.25, 0.65)
     );
-    pen.fill(patches(4, 0.2, 0.55), shade(crustOf(food.color), 0.25), 0.42);
+    pen.fill(patches(6, 0.17, 0.7), shade(crustOf(food.color), 0.25), 0.4);
   }
   if (food.coat && random.chance(0.75)) pen.fill(patches(2, 0.55, 0.38), food.coat, 0.4);
 }

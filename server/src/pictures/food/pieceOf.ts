@@ -2,6 +2,7 @@ import type { Cut, Shape } from '../vocabulary';
 import * as cuts from './cuts';
 import * as discs from './discs';
 import * as greens from './greens';
+import * as herbs from './herbs';
 import { resized, type Food, type Piece } from './piece';
 import * as proteins from './proteins';
 import * as staples from './staples';
@@ -69,11 +70,11 @@ const MEAT: Cuts = {
 
 const STEMS: ByCut = { lengths: greens.stem, chunks: greens.stem, sticks: greens.stem };
 const FINE_LEAF: ByCut = {
-  minced: greens.chopped,
-  dice: greens.chopped,
+  minced: herbs.chopped,
+  dice: herbs.chopped,
   shreds: cuts.shreds,
   strips: cuts.shreds,
-  garnish: greens.sprig,
+  garnish: herbs.sprig,
 };
 const CHOPPED: ByCut = { minced: cuts.bits, dice: cuts.bits, crumbled: cuts.bits };
 
@@ -104,7 +105,7 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     slices: staples.slivers,
     uncut: resized(wholes.bulb, 0.7),
   },
-  tuber: { usual: cuts.chunk, whole: wholes.tuber, slices: discs.disc },
+  tuber: { usual: cuts.chunk, whole: wholes.tuber, slices: discs.disc, halves: cuts.halved },
   squash: { usual: cuts.chunk, uncut: wholes.squash, slices: cuts.wedge },
   long: { usual: discs.disc, whole: wholes.marrow, halves: wholes.marrow, slices: discs.disc },
   aubergine: {
@@ -126,8 +127,8 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     wedges: cuts.tile,
   },
   chilli: {
-    usual: greens.ringlets,
-    otherwise: greens.ringlets,
+    usual: herbs.ringlets,
+    otherwise: herbs.ringlets,
     whole: wholes.chilli,
     halves: wholes.chilli,
     ...CHOPPED,
@@ -164,8 +165,8 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
   },
   spear: always(greens.spear, { lengths: resized(greens.spear, 0.8), dice: cuts.dice }),
   scallion: {
-    usual: greens.ringlets,
-    otherwise: greens.ringlets,
+    usual: herbs.ringlets,
+    otherwise: herbs.ringlets,
     lengths: resized(greens.stem, 0.8),
     shreds: cuts.gratings,
     whole: wholes.scallion,
@@ -179,7 +180,7 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
   },
   pod: always(greens.pod, {
     lengths: resized(greens.pod, 0.8),
-    rounds: greens.ringlets,
+    rounds: herbs.ringlets,
     dice: cuts.dice,
   }),
   'flat-pod': always(greens.flatPod),
@@ -277,11 +278,11 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     ...CHOPPED,
   },
   fruit: { usual: cuts.chunk, whole: wholes.fruit, slices: cuts.wedge, garnish: cuts.dice },
-  berry: always(staples.berries),
+  berry: always(staples.berry),
   olive: always(staples.olives, {
-    slices: greens.ringlets,
-    rings: greens.ringlets,
-    rounds: greens.ringlets,
+    slices: herbs.ringlets,
+    rings: herbs.ringlets,
+    rounds: herbs.ringlets,
     ...CHOPPED,
   }),
   nut: always(staples.nuts, {
@@ -291,7 +292,17 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     garnish: resized(staples.nuts, 0.75),
   }),
   seed: always(staples.seeds),
-  herb: always(greens.sprig, { minced: greens.chopped }),
+  kernel: always(staples.pips),
+  'soft-leaf': always(herbs.softLeaf, { minced: herbs.chopped, shreds: herbs.chopped }),
+  frond: always(herbs.frond, { minced: herbs.chopped }),
+  banana: always(smallDisc, { uncut: wholes.banana }),
+  strawberry: always(wholes.strawberry, { dice: cuts.dice }),
+  ball: always(resized(wholes.cabbage, 0.5), {
+    halves: resized(discs.disc, 0.85),
+    shreds: cuts.shreds,
+    slices: cuts.shreds,
+  }),
+  herb: always(herbs.sprig, { minced: herbs.chopped }),
   sheet: always(staples.wrapper, {
     strips: staples.slivers,
     shreds: staples.slivers,
@@ -318,8 +329,8 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
 const PINCH_GRAMS = 4;
 
 export function pieceOf({ shape, cut, grams }: Food): Piece {
-  if (grams < PINCH_GRAMS && (shape === 'flake' || shape === 'herb'))
-    return resized(greens.chopped, 0.6);
+  if (grams < PINCH_GRAMS && (shape === 'flake' || (shape === 'herb' && cut !== 'garnish')))
+    return resized(herbs.chopped, 0.6);
   const known = SHAPE_CUTS[shape];
   if (cut === null || cut === 'hidden') return known.usual;
   return known[cut] ?? known.otherwise ?? (cut === 'whole' ? known.usual : ANY_FOOD[cut]);

@@ -1,4 +1,4 @@
-import { enrich } from '../canvas/color';
+import { brightness, enrich, lighten } from '../canvas/color';
 import type { DrawnStep, Subject } from '../source';
 import type { Shape } from '../vocabulary';
 import type { Food } from './piece';
@@ -11,6 +11,9 @@ const STALKED: Shape[] = ['pepper', 'chilli', 'tomato', 'berry'];
 const STAYS_PALE: Shape[] = [
   'leaf',
   'herb',
+  'soft-leaf',
+  'frond',
+  'grain',
   'egg',
   'tomato',
   'citrus',
@@ -19,6 +22,9 @@ const STAYS_PALE: Shape[] = [
   'cheese',
   'fruit',
 ];
+
+const appetising = (color: string): string =>
+  enrich(lighten(color, Math.max(0, 0.5 - brightness(color)) * 0.7), 0.1);
 
 export const isHeated = ({ kind }: DrawnStep): boolean =>
   kind === 'stove' || kind === 'oven' || kind === 'microwave';
@@ -71,7 +77,7 @@ export class Progress {
         shape,
         cut,
         grams,
-        color: enrich(cooked ? look.cookedColor : look.color, 0.1),
+        color: appetising(cooked ? look.cookedColor : look.color),
         skin: STALKED.includes(shape) ? null : look.accentColor,
         cooked,
         browned: cooked && seared && !STAYS_PALE.includes(shape),

@@ -38,7 +38,7 @@ const handful = (count: number, spacing: number, shape: Curve, gloss = 0.55): Pi
   });
 };
 
-export const peas = handful(3, 26, oval(11.5));
+export const peas = handful(3, 29, oval(13));
 export const kernels = handful(4, 23, points(-11, -6, 6, -11, 12, -6, 12, 6, 6, 11, -11, 6));
 export const beans = handful(
   3,
@@ -51,7 +51,8 @@ export const chickpeas = handful(
   points(20, 0, 13, 7, 9, 16, -5, 17, -16, 9, -17, -6, -8, -16, 7, -16, 14, -6),
   0.4
 );
-export const berries = handful(2, 36, oval(16));
+export const berry = handful(1, 36, oval(19));
+export const pips = handful(2, 36, points(-12, 0, -7, -8, 4, -6, 14, 0, 4, 6, -7, 8), 0.4);
 export const olives = handful(1, 40, oval(23, 16), 0.65);
 export const nuts = handful(
   2,
@@ -74,7 +75,7 @@ const specks = (count: number, spacing: number, rx: number, ry: number): Piece =
   });
 };
 
-export const lentils = specks(9, 16, 7, 6);
+export const lentils = specks(7, 20, 9, 8);
 export const grains = specks(9, 16, 9.5, 3.8);
 export const beads = specks(12, 13, 4.8, 4.6);
 export const oats = specks(6, 21, 10, 7);

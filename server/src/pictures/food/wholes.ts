@@ -16,7 +16,7 @@ import {
   times,
 } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
-import { dress, morsel, piece, unpeeled } from './piece';
+import { cluster, dress, morsel, piece, unpeeled } from './piece';
 
 // Fruit and vegetables as they come from the shop.
 
@@ -182,13 +182,11 @@ export const cabbage = piece(70, 72, (pen, food) => {
 
 export const scallion = piece(36, 110, (pen, food) => {
   for (const angle of [-0.13, 0.12, 0]) {
-    pen
-      .at(-20, 0, angle)
-      .solid(move(slab(66, 6, 3), 62, 0), shade('#6fb444', Math.abs(angle)), {
-        gloss: 0,
-        round: 0.7,
-        lift: 3,
-      });
+    pen.at(-20, 0, angle).solid(move(slab(66, 6, 3), 62, 0), shade('#6fb444', Math.abs(angle)), {
+      gloss: 0,
+      round: 0.7,
+      lift: 3,
+    });
   }
   pen.solid(
     ribbon(move(spine(48), -60, 0), (t) => 12 - t * 3),
@@ -202,4 +200,23 @@ export const egg = piece(42, 50, (pen, food) => {
   const shape = oval(50, 39).map(([x, y]) => [x, y * (1 - x / 380)] as const);
   pen.solid(shape, food.cooked ? (food.skin ?? food.color) : '#e9bf95');
   dress(pen, { ...food, browned: false }, 34, 26);
+});
+
+export const banana = piece(52, 104, (pen, food) => {
+  const line = spine(100, 44, 0, 11);
+  pen.solid(
+    ribbon(line, (t) => 4 + tapered(21, 0.45)(t)),
+    unpeeled(food).color,
+    { round: 0.6, gloss: 0.3 }
+  );
+  pen.fill([dot(...line[0], 6), dot(...line[10], 6)], '#5c3a1e');
+});
+
+export const strawberry = piece(30, 36, (pen, food) => {
+  pen.solid(mirrored(points(-30, -8, -28, -29, -2, -30, 26, -15, 38, -4)), food.color);
+  pen.fill(
+    cluster(pen, 9, 13, () => oval(2.4, 1.6)),
+    '#fbd98a',
+    0.9
+  );
 });

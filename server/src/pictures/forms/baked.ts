@@ -24,8 +24,9 @@ import { isFine, sauced, type Dish } from '../food/dish';
 import { crustOf, type Food } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
 import { circle, edgeOf, grow, isBoxy, onEdge, shrink, spread, type Area } from '../scene/area';
-import { pool, sprinkle, strew } from '../scene/heap';
+import { pool, strew } from '../scene/heap';
 import { packed } from '../scene/layouts';
+import { sprinkle } from '../scene/toppings';
 import type { DrawForm } from './loose';
 import {
   fleck,
@@ -189,7 +190,9 @@ function setTop(
     0.9,
     scale * 1.2
   );
-  strew(pen, area, studsOf(dish), 0.5, scale);
+  strew(pen, grow(area, 6), studsOf(dish), 0.3, scale);
+  if (dish.foods.every((food) => food.shape !== 'oat'))
+    speckle(pen, area, shade(outside, 0.25), 12, 4, 0.5);
 }
 
 function batterOf(dish: Dish): Mixture {
@@ -204,7 +207,7 @@ export const wedges: DrawForm = (pen, area, dish) => {
   const batter = batterOf(dish);
   const radius = Math.min(area.rx, area.ry) - 14;
   const start = pen.random.angle();
-  paper(pen, area);
+  paper(pen, area, batter.outside);
   around(6, (angle, i) => {
     const one = pen.at(...polar(start + angle, i === 0 ? 26 : 11), start + angle);
     one.solid(sector(-TURN / 12, TURN / 12, radius), batter.outside, {
@@ -232,7 +235,7 @@ export const wedges: DrawForm = (pen, area, dish) => {
 
 export const squares: DrawForm = (pen, area, dish) => {
   const batter = batterOf(dish);
-  paper(pen, area);
+  paper(pen, area, batter.outside);
   packed(pen, area, isBoxy(area) ? 'medium' : 'large', (place) => {
     const one = place.at(0, 0, 0, 0.94);
     one.solid(roughen(pen.random, slab(92, 94, 6), 2.5), batter.outside, {
@@ -256,29 +259,29 @@ export const loaf: DrawForm = (pen, area, dish) => {
     isBoxy(area) ? 0 : pen.random.about(0.5),
     (area.rx / 290) * (isBoxy(area) ? 1 : 0.9)
   );
-  paper(pen, area);
+  paper(pen, area, crust);
   const body = whole.at(-112, 0);
   moulded(
     body,
-    roughen(pen.random, slab(152, 150, 30), 3),
+    roughen(pen.random, slab(156, 172, 44), 3),
     { rx: 120, ry: 116, power: 3.5 },
     { ...mixture, outside: crust, flecks },
     { round: 0.25 }
   );
   if (!mixture.glaze)
     body.solid(
-      roughen(pen.random, ribbon(spine(118, 6, 6, 12), tapered(20)), 5),
-      lighten(mixture.inside, 0.1),
+      roughen(pen.random, ribbon(spine(124, 6, 8, 14), tapered(26)), 7),
+      mix(mixture.inside, crust, 0.3),
       { lift: 0, gloss: 0, edge: 1 }
     );
   for (const x of [62, 128, 194]) {
     const slice = whole.at(x, pen.random.about(8), (x - 50) / 1100);
-    slice.solid(slab(70, 146, 20), mixture.glaze ? mix(crust, mixture.glaze, 0.5) : crust, {
+    slice.solid(slab(72, 168, 30), mixture.glaze ? mix(crust, mixture.glaze, 0.5) : crust, {
       lift: 7,
       round: 0.1,
       gloss: 0,
     });
-    slice.solid(move(slab(59, 134, 16), 2, 0), lighten(mixture.inside, 0.12), {
+    slice.solid(move(slab(61, 156, 25), 2, 0), mix(mixture.inside, crust, 0.22), {
       lift: 0,
       edge: 0,
       round: 0,
@@ -314,10 +317,10 @@ export const muffins: DrawForm = (pen, area, dish) => {
 
 export const pancakes: DrawForm = (pen, area, dish) => {
   const batter = batterOf(dish);
-  const pale = brightness(batter.inside) > 0.5 ? lighten(batter.inside, 0.15) : batter.inside;
+  const pale = brightness(batter.inside) > 0.5 ? mix(batter.inside, '#f3d9a0', 0.5) : batter.inside;
   const start = pen.random.angle();
   const radius = area.ry * 0.53;
-  paper(pen, area);
+  paper(pen, area, batter.outside);
   around(5, (angle) => {
     const one = pen.at(
       ...onEdge(grow(area, -radius - (isBoxy(area) ? 8 : 0)), start + angle),

@@ -16,8 +16,11 @@ import { blendOf, coated, GRAINS, gramsOf, NOODLES, sauced, type Dish } from '..
 import type { Food } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
 import { circle, edgeOf, grow, onEdge, shrink, somewhereIn, type Area } from '../scene/area';
+import { drawLabel } from '../scene/containers';
 import { grainBed } from '../scene/grains';
-import { colorOf, droplets, heap, pool, puddles, sprinkle, strew } from '../scene/heap';
+import { colorOf, droplets, heap, pool, puddles, strew } from '../scene/heap';
+import { sprinkle } from '../scene/toppings';
+import { speckle } from './mixture';
 
 // Dishes that are spooned out.
 
@@ -64,22 +67,21 @@ const sunk = (foods: Food[], liquid: string, depth: number): Food[] =>
 
 function simmered(pen: Pen, area: Area, dish: Dish, cover: number, veil: number): void {
   const foods = dish.solids.map((food) => ({
-    ...coated(food, dish.sauce, veil * 0.7),
+    ...coated(food, dish.sauce, veil * 0.55),
     browned: food.browned && pieceOf(food).radius > 40,
   }));
   pool(pen, area, dish.sauce);
-  strew(pen, grow(area, -14), sunk(foods, dish.sauce, 0.25), cover, 1.15);
-  pen.fill(edgeOf(area, -6), dish.sauce, veil);
-  droplets(pen, area, mix(OIL, dish.sauce, 0.35), 22);
-  strew(pen, grow(area, -26), foods, cover * 0.55, 1.2);
-  if (veil > 0.55) puddles(pen, area, dish.sauce, 150);
-  strew(pen, shrink(area, 0.74), foods, cover * 0.5, 1.2);
+  strew(pen.rough(), grow(area, -14), sunk(foods, dish.sauce, veil), cover * 0.8, 1.25);
+  droplets(pen, area, mix(OIL, dish.sauce, 0.25), 22);
+  strew(pen, grow(area, -16), foods, cover * 0.62, 1.25);
+  if (veil > 0.55) puddles(pen, area, dish.sauce, 135);
+  strew(pen, shrink(area, 0.8), foods, cover * 0.5, 1.25);
   sprinkle(pen, shrink(area, 0.85), dish.garnishes);
 }
 
-export const stew: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.8, 0.62);
+export const stew: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.95, 0.58);
 
-export const soup: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.58, 0.52);
+export const soup: DrawForm = (pen, area, dish) => simmered(pen, area, dish, 0.68, 0.52);
 
 function spiral(area: Area, turns: number, start: number): Curve {
   return along(Math.round(turns * 14), (t) =>
@@ -100,8 +102,44 @@ function swirled(pen: Pen, area: Area, color: string): Curve {
   return groove;
 }
 
+/** Through the side of a jar, with its toppings in a layer above. */
+function potted(
+  pen: Pen,
+  area: Area,
+  dish: Dish,
+  color: string,
+  toppings: Food[],
+  grain?: Food
+): void {
+  pen.blush(edgeOf(area, 4), lighten(color, 0.1), shade(color, 0.14));
+  speckle(pen, grow(area, -10), shade(color, 0.22), 70, 6, 0.5);
+  if (grain) strew(pen, area, [{ ...grain, color: mix(grain.color, color, 0.5) }], 0.55, 1.2);
+  else
+    strew(
+      pen.rough(),
+      grow(area, -8),
+      sunk(
+        dish.solids.filter((food) => !toppings.includes(food) && food.cut !== 'mashed'),
+        color,
+        0.55
+      ),
+      0.4
+    );
+  const above = [...toppings, ...dish.garnishes].slice(0, 4);
+  if (above.length > 0)
+    strew(
+      pen.at(0, -area.ry * 0.58),
+      { rx: area.rx * 0.97, ry: area.ry * 0.42, power: 4 },
+      above,
+      toppings.length > 0 ? 1.7 : 0.6,
+      1.1
+    );
+  else drawLabel(pen.at(0, 30, 0, 1.5), shade(color, 0.45));
+}
+
 export const smooth: DrawForm = (pen, area, dish) => {
   const color = dish.given ?? enrich(dish.blend, 0.2);
+  if (area.upright) return potted(pen, area, dish, color, []);
   const groove = swirled(pen, area, color);
   const has = (test: (food: Food) => boolean): boolean => dish.foods.some(test);
   const creamy =
@@ -173,7 +211,7 @@ export const noodles: DrawForm = (pen, area, dish) => {
     );
     pen.strands(laps, shade(base.color, 0.08), width);
   }
-  strew(pen, grow(area, -6), [base], 1.05, 1.15);
+  strew(pen, grow(area, -6), [base], 0.95, 1.3);
   strew(pen, grow(area, -16), toppings, coverFor(others, dish) * 0.5, 1.1);
   times(3, () => {
     const twirl = pen.at(...somewhereIn(random, shrink(area, 0.45)), random.angle());
@@ -194,6 +232,7 @@ export const porridge: DrawForm = (pen, area, dish) => {
   const [grain, others] = split(dish, [...GRAINS, 'lentil']);
   const color =
     dish.given ?? lighten(blendOf(dish.foods.filter((food) => !others.includes(food))), 0.1);
+  if (area.upright) return potted(pen, area, dish, color, others, grain);
   swirled(pen, area, color);
   if (grain)
     strew(pen, grow(area, -10), [{ ...grain, color: mix(grain.color, color, 0.6) }], 0.6, 1.2);

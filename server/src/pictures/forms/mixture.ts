@@ -1,22 +1,22 @@
-import { brightness, enrich, lighten, mix, shade, stain, vividness, WHITE } from '../canvas/color';
+import { brightness, enrich, lighten, mix, shade, vividness, WHITE } from '../canvas/color';
 import {
   blob,
   move,
   ribbon,
   roughen,
-  slab,
+  scaled,
   spine,
   tapered,
   times,
   type Curve,
 } from '../canvas/geometry';
 import type { Finish, Pen } from '../canvas/pen';
-import { blendOf, GRAINS, isFine, sauced, type Dish } from '../food/dish';
+import { blendOf, GRAINS, gramsOf, isFine, sauced, type Dish } from '../food/dish';
 import { crustOf, type Food } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
-import { circle, grow, isBoxy, shrink, somewhereIn, type Area } from '../scene/area';
+import { circle, edgeOf, shrink, somewhereIn, type Area } from '../scene/area';
 import { grainBed } from '../scene/grains';
-import { colorOf, heap, pool } from '../scene/heap';
+import { pool, strew } from '../scene/heap';
 
 /** What a patty, a batter or a filling is made of. */
 export interface Mixture {
@@ -44,14 +44,14 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
   return {
     inside,
     outside:
-      dish.given && dish.cooked
-        ? mix(toasted, dish.given, brightness(dish.given) < 0.42 ? 0.3 : 0.6)
+      dish.given && dish.cooked && !hasGravy(dish)
+        ? mix(toasted, dish.sauce, brightness(dish.given) < 0.42 ? 0.25 : 0.6)
         : toasted,
     flecks: [...dish.solids, ...dish.garnishes]
       .filter((food) => within.includes(food) && food.shape !== 'mince' && standsOut(food))
       .slice(0, 3),
     browned: dish.browned,
-    glaze: dish.saucy && dish.cooked && brightness(dish.sauce) < 0.45 ? dish.sauce : null,
+    glaze: dish.cooked && (hasGravy(dish) || isGlazed(dish)) ? dish.sauce : null,
   };
 }
 
@@ -90,7 +90,7 @@ export function fleck(pen: Pen, area: Area, flecks: Food[], count: number, size 
 export function toast(pen: Pen, area: Area, color: string, strength = 0.7): void {
   const crust = crustOf(color);
   pen.glow(0, 0, area.rx * 1.12, area.ry * 1.12, crust, strength);
-  speckle(pen, shrink(area, 0.85), shade(crust, 0.25), 16, Math.min(area.rx, area.ry) * 0.13, 0.36);
+  speckle(pen, shrink(area, 0.85), shade(crust, 0.3), 20, Math.min(area.rx, area.ry) * 0.15, 0.42);
 }
 
 /** One shaped portion of a mixture. `top` is the part of it that faces up. */
@@ -104,11 +104,12 @@ export function moulded(
   const { outside, glaze } = mixture;
   pen.solid(shape, outside, { round: 0.36, lift: 8, edge: 1.8, ...finish, gloss: 0 });
   if (mixture.browned) toast(pen, top, outside);
-  speckle(pen, top, lighten(outside, 0.4), 20, 5, 0.55);
+  speckle(pen, top, lighten(outside, 0.4), 22, 7, 0.55);
   fleck(pen, top, mixture.flecks, 10, 8);
   if (glaze) {
-    const spill = blob(pen.random, top.rx * 0.85, top.ry * 0.8, 0.24, 13);
-    pen.fill(spill, stain(mix(glaze, outside, 0.2), '#ffb060', 0.4), 0.72);
+    const spill = blob(pen.random, top.rx * 1.02, top.ry * 0.95, 0.24, 15);
+    pen.fill(spill, glaze, 0.42);
+    pen.fill(move(scaled(spill, 0.72, -0.55), 4, 8), glaze, 0.6);
     pen.fill(
       move(ribbon(spine(top.rx * 0.3, -9), tapered(4)), -top.rx * 0.2, -top.ry * 0.35, -0.4),
       WHITE,
@@ -118,12 +119,17 @@ export function moulded(
   pen.gloss(shape, glaze ? 0.55 : 0.25);
 }
 
-export function paper(pen: Pen, area: Area): void {
+/** Baking paper, which is dark under pale food so that the food stands out. */
+export function paper(pen: Pen, area: Area, food: string): void {
   if (area.unlined) return;
-  const sheet = isBoxy(area)
-    ? roughen(pen.random, slab(area.rx - 12, area.ry - 12, 5), 3)
-    : blob(pen.random, area.rx - 4, area.ry - 4, 0.02, 40);
-  pen.solid(sheet, '#ecd9b4', { round: 0, gloss: 0, lift: 2, edge: 0.6 });
+  const color =
+    brightness(food) > 0.76 ? pen.random.pick(['#55756a', '#a9794b', '#4f6178']) : '#f3e5c6';
+  pen.solid(roughen(pen.random, edgeOf(area, -3), 2), color, {
+    round: 0,
+    gloss: 0,
+    lift: 2,
+    edge: 0.6,
+  });
 }
 
 /** What is served beside the portions, and is not in them. */
@@ -133,7 +139,14 @@ export const sidesOf = (dish: Dish, main: Food | undefined = dish.solids[0]): Fo
   );
 
 /** What portions lie on: their vegetables, their sauce, or else baking paper. */
-export function bed(pen: Pen, area: Area, dish: Dish, sides: Food[], wet = dish.saucy): void {
+export function bed(
+  pen: Pen,
+  area: Area,
+  dish: Dish,
+  sides: Food[],
+  portion: string,
+  wet = dish.saucy
+): void {
   const grain = sides.find((food) => GRAINS.includes(food.shape));
   const others = sauced(
     dish,
@@ -141,10 +154,17 @@ export function bed(pen: Pen, area: Area, dish: Dish, sides: Food[], wet = dish.
     sides.filter((food) => food !== grain)
   );
   if (grain) grainBed(pen, area, grain);
-  else if (wet) pool(pen, area, dish.sauce);
-  else if (others.length === 0) paper(pen, area);
-  if (others.length > 0 && !grain)
-    heap(pen, grow(area, -3), others, wet ? dish.sauce : shade(colorOf(others), 0.4), 1.15);
+  else if (wet && hasGravy(dish)) pool(pen, area, dish.sauce);
+  else if (wet) juices(pen, area, dish.sauce);
+  else if (others.length === 0) paper(pen, area, portion);
+  if (others.length > 0 && !grain) strew(pen, area, others, 1.25, 1.2);
+}
+
+/** A little sauce, thin enough at its edge to show the dish through it. */
+function juices(pen: Pen, area: Area, color: string): void {
+  const spill = roughen(pen.random, edgeOf(area, -20, 22), 15);
+  pen.fill(spill, mix(color, '#f5b23c', 0.55), 0.75);
+  pen.blush(scaled(spill, 0.95), color, mix(color, '#f0a030', 0.3));
 }
 
 export const ROUND_TOP = circle(72);
@@ -152,8 +172,12 @@ export const ROUND_TOP = circle(72);
 /** Whether the dish is made with a sauce to sit in, and not merely seasoned. */
 export const hasGravy = (dish: Dish): boolean =>
   dish.saucy &&
-  dish.foods
-    .filter(
-      (food) => (food.shape === 'liquid' || food.shape === 'paste') && brightness(food.color) < 0.6
+  gramsOf(dish.foods.filter((food) => food.shape === 'liquid' || food.shape === 'paste')) >= 190;
+
+/** Whether it has a dark, sticky sauce, such as teriyaki or ketchup. */
+export const isGlazed = (dish: Dish): boolean =>
+  gramsOf(
+    dish.foods.filter(
+      (food) => (food.shape === 'liquid' || food.shape === 'paste') && brightness(food.color) < 0.45
     )
-    .reduce((sum, food) => sum + food.grams, 0) >= 40;
+  ) >= 28;

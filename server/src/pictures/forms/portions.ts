@@ -6,23 +6,24 @@ import {
   points,
   ribbon,
   roughen,
-  rounded,
   scaled,
+  scalloped,
   slab,
   spine,
   tapered,
 } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
-import { coated, GRAINS, isFine, MEATS, sauced } from '../food/dish';
 import { halfEgg } from '../food/discs';
+import { coated, GRAINS, isFine, MEATS, sauced } from '../food/dish';
 import { crustOf } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
 import { cutlet, fillet, grillMarks, meatChunk } from '../food/proteins';
 import { egg } from '../food/wholes';
-import { circle } from '../scene/area';
+import { circle, edgeOf } from '../scene/area';
 import { looseGrains } from '../scene/grains';
-import { sprinkle } from '../scene/heap';
+import {} from '../scene/heap';
 import { inRow, packed, shingled } from '../scene/layouts';
+import { sprinkle } from '../scene/toppings';
 import { WOOD } from '../scene/utensils';
 import { pieces, type DrawForm } from './loose';
 import {
@@ -46,24 +47,17 @@ const formed =
       (food) => !['pea', 'corn', 'bean', 'chickpea', 'oat', 'lentil', 'block'].includes(food.shape)
     );
     const mixture = mixtureOf(dish, sides);
-    bed(
-      pen,
-      area,
-      dish,
-      sides,
-      hasGravy(dish) ||
-        (dish.saucy && dish.foods.some((food) => food.shape === 'liquid' && food.grams > 200))
-    );
+    bed(pen, area, dish, sides, mixture.outside, mixture.glaze !== null);
     const room = sides.length > 0 ? { ...area, rx: area.rx * 0.88, ry: area.ry * 0.88 } : area;
     packed(pen, room, size, (one) =>
-      moulded(one, blob(pen.random, 98, 94, roughness, 22), ROUND_TOP, mixture, { round })
+      moulded(one, blob(pen.random, 96, 91, roughness, 26), ROUND_TOP, mixture, { round })
     );
     sprinkle(pen, area, dish.garnishes, 0.7);
   };
 
 export const patties = formed('medium', 0.34, 0.045);
 
-export const balls = formed('small', 0.55, 0.04);
+export const balls = formed('small', 0.6, 0.06);
 
 export const fillets: DrawForm = (pen, area, dish) => {
   const main =
@@ -83,7 +77,7 @@ export const fillets: DrawForm = (pen, area, dish) => {
         ? fillet
         : pieceOf({ ...main, cut: main.cut === 'halves' ? 'halves' : 'whole' });
   const slim = portion.radius / portion.length < 0.63;
-  bed(pen, area, dish, sides, dish.saucy && !crumb);
+  bed(pen, area, dish, sides, (crumb ?? food).color, dish.saucy && !crumb);
   const room =
     sides.length > 0
       ? { ...area, rx: area.rx * 0.86, ry: area.ry * 0.78 }
@@ -111,11 +105,11 @@ export const slices: DrawForm = (pen, area, dish) => {
   const mixture = mixtureOf(dish, sides);
   const inside = isFine(main)
     ? mixture.inside
-    : mix(main.color, '#f7dcc4', MEATS.includes(main.shape) ? 0.38 : 0.1);
+    : mix(main.color, '#f2bfa0', MEATS.includes(main.shape) ? 0.35 : 0.05);
   const crust = main.browned ? crustOf(main.color) : (main.skin ?? shade(main.color, 0.12));
-  bed(pen, area, dish, sides);
+  bed(pen, area, dish, sides, crust);
   shingled(pen, sides.length > 0 ? { ...area, ry: area.ry * 0.82 } : area, 6, (one) => {
-    const shape = roughen(pen.random, slab(56, 96, 24), 3);
+    const shape = roughen(pen.random, edgeOf({ rx: 62, ry: 96, power: 2.7 }, 0, 18), 3);
     one.solid(shape, dish.saucy ? mix(crust, dish.sauce, 0.55) : crust, {
       lift: 6,
       round: 0.2,
@@ -151,7 +145,7 @@ export const skewers: DrawForm = (pen, area, dish) => {
     .slice(0, 3);
   const minced = threaded.length === 0 || dish.solids[0].shape === 'mince';
   const mixture = mixtureOf(dish);
-  paper(pen, area);
+  paper(pen, area, crustOf(mixture.outside));
   inRow(pen, area, 4, (one) => {
     one.solid(move(slab(112, 2.6, 1), 6, 0), WOOD, { round: 0, gloss: 0, lift: 3 });
     if (minced) {
@@ -185,9 +179,9 @@ export const eggs: DrawForm = (pen, area, dish) => {
     dish.saucy && brightness(dish.sauce) < 0.7
       ? coated({ ...found, color: found.skin ?? found.color }, dish.sauce, 0.7)
       : { ...found, color: found.skin ?? found.color };
-  bed(pen, area, dish, sides);
+  bed(pen, area, dish, sides, steeped.color);
   packed(pen, area, 'medium', (one, i) =>
-    (i % 3 === 1 ? egg : halfEgg).draw(one.at(0, 0, -0.9, i % 3 === 1 ? 1.85 : 1.6), {
+    (i % 3 === 1 ? egg : halfEgg).draw(one.at(0, 0, -0.9, i % 3 === 1 ? 2.05 : 1.8), {
       ...steeped,
       skin: steeped.color,
     })
@@ -202,16 +196,49 @@ export const riceBalls: DrawForm = (pen, area, dish) => {
   const mixedIn = [...dish.solids, ...dish.garnishes]
     .filter((food) => food !== grain && food !== nori)
     .slice(0, 3);
-  bed(pen, area, dish, [], false);
+  paper(pen, area, color);
   packed(pen, area, 'large', (one) => {
-    one.solid(roughen(pen.random, rounded(points(0, -128, 122, 84, -122, 84), 30), 2), color, {
-      lift: 9,
-      round: 0.3,
-      gloss: 0,
-      edge: 1.8,
-    });
-    looseGrains(one.at(0, 12, 0, 0.62), circle(112), { shape: 'grain', color });
-    if (grain?.browned) one.glow(0, 10, 70, 66, crustOf(color), 0.7);
+    one.solid(
+      roughen(
+        pen.random,
+        points(
+          0,
+          -104,
+          34,
+          -88,
+          68,
+          -30,
+          102,
+          34,
+          100,
+          78,
+          56,
+          90,
+          0,
+          90,
+          -56,
+          90,
+          -100,
+          78,
+          -102,
+          34,
+          -68,
+          -30,
+          -34,
+          -88
+        ),
+        2
+      ),
+      color,
+      {
+        lift: 9,
+        round: 0.3,
+        gloss: 0,
+        edge: 1.8,
+      }
+    );
+    looseGrains(one.at(0, 12, 0, 0.8), circle(98), { shape: 'grain', color });
+    if (dish.given && dish.browned) one.glow(0, 10, 70, 66, crustOf(color), 0.7);
     fleck(one.at(0, 10), circle(62), mixedIn, 16, 8);
     if (nori)
       one.solid(move(slab(36, 34, 3), 0, 52), nori.color, { lift: 1, round: 0.1, gloss: 0.15 });
@@ -242,7 +269,7 @@ export const stuffed: DrawForm = (pen, area, dish) => {
   const draw = (one: Pen): void => {
     const shape =
       shell.shape === 'pepper'
-        ? roughen(pen.random, slab(rx * 0.96, ry, 30), 5)
+        ? scaled(scalloped(ry, 4, 7), 1.08, 1)
         : blob(pen.random, rx, ry, 0.03, 18);
     const top = { rx: rx * 0.68, ry: ry * 0.6, power: 2.4 };
     if (shell.shape === 'pepper') one.solid(move(slab(14, 8, 3), -100, 0), '#4c8a35', { gloss: 0 });
@@ -263,7 +290,7 @@ export const stuffed: DrawForm = (pen, area, dish) => {
     });
     speckle(one, { ...top, rx: rx * 0.3, ry: ry * 0.25 }, crustOf(cheese.color), 7, ry / 10, 0.6);
   };
-  bed(pen, area, dish, [], hasGravy(dish));
+  bed(pen, area, dish, [], shell.skin ?? shell.color, hasGravy(dish));
   if (long) inRow(pen, area, 3, draw);
   else packed(pen, area, shell.shape === 'pepper' ? 'large' : 'medium', draw);
   sprinkle(pen, area, dish.garnishes, 0.6);

@@ -1,4 +1,4 @@
-import { brightness, lighten, mix, shade } from '../canvas/color';
+import { brightness, lighten, mix, shade, WHITE } from '../canvas/color';
 import {
   along,
   arc,
@@ -18,10 +18,11 @@ import {
 import type { Pen } from '../canvas/pen';
 import { GRAINS, isFine, sauced, type Dish } from '../food/dish';
 import { crustOf, dress, type Food } from '../food/piece';
-import { circle } from '../scene/area';
+import { circle, edgeOf } from '../scene/area';
 import { looseGrains } from '../scene/grains';
-import { colorOf, sprinkle, strew } from '../scene/heap';
+import { colorOf, strew } from '../scene/heap';
 import { inRow, packed, shingled } from '../scene/layouts';
+import { sprinkle } from '../scene/toppings';
 import type { Shape } from '../vocabulary';
 import type { DrawForm } from './loose';
 import { bed, fleck, hasGravy, mixtureOf, moulded, paper, speckle, toast } from './mixture';
@@ -64,7 +65,7 @@ function peeking(
 const sushi: DrawForm = (pen, area, dish) => {
   const [nori, filling] = unwrap(dish, ['sheet']);
   const centre = filling.filter((food) => !GRAINS.includes(food.shape)).slice(0, 4);
-  paper(pen, area);
+  paper(pen, area, nori!.color);
   packed(pen, area, 'small', (one) => {
     one.solid(oval(96), nori!.color, { lift: 9, gloss: 0 });
     one.fill(oval(85), '#f3eedf');
@@ -99,10 +100,10 @@ export const rolls: DrawForm = (pen, area, dish) => {
   const doughy = !wrapper || wrapper.shape === 'pastry' || wrapper.shape === 'sheet';
   const [skin] = wrapper ? (doughy ? [wrapper] : sauced(dish, 0.5, [wrapper])) : [];
   const color = skin?.color ?? mixture.outside;
-  bed(pen, area, dish, [], hasGravy(dish) && (!doughy || wrapper?.shape === 'sheet'));
+  bed(pen, area, dish, [], color, hasGravy(dish) && (!doughy || wrapper?.shape === 'sheet'));
   packed(pen, area, 'medium', (place) => {
-    const one = place.at(0, 0, -1.05, 1.08);
-    const shape = roughen(pen.random, slab(98, 50, 17), 2.5);
+    const one = place.at(0, 0, -1.15, 1.16);
+    const shape = roughen(pen.random, slab(98, 56, 22), 2.5);
     one.solid(shape, color, { lift: 8, round: 0.5, gloss: 0, edge: 1.8 });
     if (skin) dress(one, skin, 76, 36);
     else if (dish.browned) toast(one, { rx: 80, ry: 36, power: 3 }, color);
@@ -114,8 +115,8 @@ export const rolls: DrawForm = (pen, area, dish) => {
     );
     one.gloss(shape, 0.5);
     const end = one.at(-76, 0);
-    end.solid(oval(29, 48), lighten(color, 0.25), { lift: 0, round: 0, gloss: 0, edge: 1.2 });
-    end.fill(oval(21, 37), mixture.inside);
+    end.solid(oval(33, 54), lighten(color, 0.25), { lift: 0, round: 0, gloss: 0, edge: 1.2 });
+    end.fill(oval(25, 43), shade(mixture.inside, 0.18));
     fleck(
       end,
       { rx: 13, ry: 27, power: 2 },
@@ -135,7 +136,7 @@ export const dumplings: DrawForm = (pen, area, dish) => {
     ? mix(wrapper.color, '#fbf1d8', wrapper.shape === 'sheet' ? 0.5 : 0)
     : DOUGH;
   const { inside } = mixtureOf(dish, wrapper && [wrapper]);
-  bed(pen, area, dish, [], false);
+  bed(pen, area, dish, [], color, hasGravy(dish));
   shingled(pen, area, 4, (place) => {
     const one = place.at(0, 0, Math.PI / 2 + 0.25, 1.02);
     const seam = move(arc(0.25, Math.PI - 0.25, 102, 92), 0, -40);
@@ -162,7 +163,7 @@ export const dumplings: DrawForm = (pen, area, dish) => {
 export const wraps: DrawForm = (pen, area, dish) => {
   const [wrapper, filling] = unwrap(dish, ['sheet', 'bread']);
   const color = wrapper?.color ?? DOUGH;
-  paper(pen, area);
+  paper(pen, area, color);
   inRow(pen, area, 3, (place, i) => {
     const one = place.at(0, 0, i % 2 ? Math.PI : 0, 0.5);
     const shape = rounded(points(-150, -80, 196, -72, 196, 72, -150, 80), 26);
@@ -185,7 +186,7 @@ export const sandwiches: DrawForm = (pen, area, dish) => {
   const color = bread?.color ?? DOUGH;
   const crust = bread?.skin ?? crustOf(color);
   const layers = filling.length > 0 ? filling.slice(0, 4).map((food) => food.color) : [dish.sauce];
-  paper(pen, area);
+  paper(pen, area, WHITE);
   // Packed with their cut faces up.
   inRow(pen, area, 3, (one) => {
     one.solid(slab(98, 40, 6), shade(layers[0], 0.3), { lift: 8, round: 0, gloss: 0 });
@@ -218,10 +219,10 @@ export const omelette: DrawForm = (pen, area, dish) => {
   const eggs = dish.foods.find((food) => food.shape === 'egg');
   const mixture = { ...mixtureOf(dish), glaze: null, browned: false };
   const color = eggs?.color ?? mixture.inside;
-  bed(pen, area, dish, [], false);
+  paper(pen, area, color);
   // Rolled, and sliced to show its layers.
   packed(pen, area, 'medium', (one) => {
-    const shape = roughen(pen.random, slab(84, 100, 30), 3);
+    const shape = roughen(pen.random, edgeOf({ rx: 86, ry: 102, power: 2.8 }, 0, 20), 2);
     moulded(
       one,
       shape,

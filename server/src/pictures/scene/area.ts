@@ -9,6 +9,8 @@ export interface Area {
   power: number;
   /** In a pan, where no baking paper goes. */
   unlined?: boolean;
+  /** In a jar, which is seen from the side. */
+  upright?: boolean;
 }
 
 /** Draws the food that lies in an area. */

@@ -51,6 +51,12 @@ export function handles(pen: Pen, at: number, color: string): void {
   }
 }
 
+/** A strip of tape with a name and a date scribbled on it. */
+export function drawLabel(pen: Pen, ink: string): void {
+  pen.solid(slab(74, 32, 4), CHINA, { round: 0, gloss: 0, lift: 2 });
+  pen.line([move(spine(52, 0, 3, 9), 0, -10), move(spine(30, 0, 3, 7), -22, 11)], ink, 4);
+}
+
 const RIM_PATTERNS: ((pen: Pen, middle: Area, color: string) => void)[] = [
   (pen, middle, color) => pen.outline([edgeOf(middle, 5), edgeOf(middle, -4)], color, 3.5),
   (pen, middle, color) =>
@@ -140,7 +146,7 @@ const jar: Holder = (pen, { glaze }, filling) => {
   const glass = pen.at(0, 44);
   inked(pen, move(slab(176, 34, 4), 0, -196), GLASS);
   inked(glass, edgeOf(body), GLASS, 14);
-  filling(glass.at(0, 8), { rx: 212, ry: 208, power: 5 });
+  filling(glass.at(0, 8), { rx: 212, ry: 208, power: 5, upright: true });
   glass.line(points(-186, -120, -194, -20, -188, 90), WHITE, 17, 0.5);
   glass.line([points(-184, 126, -180, 146), points(190, -110, 196, -40, 195, 10)], WHITE, 10, 0.42);
   glass.outline(edgeOf(body, -8), WHITE, 9, 0.4);
@@ -186,9 +192,7 @@ const bag: Holder = (pen, { glaze }, filling) => {
     7
   );
   inked(flat, move(slab(27, 23, 6), pen.random.pick([-225, 225]), -224), glaze, 4);
-  const label = flat.at(pen.random.pick([-165, 165]), 212, pen.random.about(0.08));
-  label.solid(slab(74, 32, 4), CHINA, { round: 0, gloss: 0, lift: 2 });
-  label.line([move(spine(52, 0, 3, 9), 0, -10), move(spine(30, 0, 3, 7), -22, 11)], glaze, 4);
+  drawLabel(flat.at(pen.random.pick([-165, 165]), 212, pen.random.about(0.08)), glaze);
 };
 
 export const HOLDERS: Record<Container, Holder> = { box, tub, bowl, dish, jar, bag };

@@ -1,4 +1,4 @@
-import { average, lighten, mix, shade, WHITE } from '../canvas/color';
+import { average, lighten, shade, WHITE } from '../canvas/color';
 import {
   arc,
   blob,
@@ -74,7 +74,8 @@ function fittingAngle(random: Random, area: Area, [x, y]: Point, length: number)
 export function strew(pen: Pen, area: Area, foods: Food[], cover: number, scale = 1): void {
   const { random } = pen;
   // Small pieces are drawn on top, where a little of them goes a long way.
-  const share = (food: Food): number => food.grams ** 0.7 * Math.min(42, pieceOf(food).radius);
+  const share = (food: Food): number =>
+    food.grams ** (food.shape === 'bulb' ? 0.6 : 0.7) * Math.min(42, pieceOf(food).radius);
   const total = foods.reduce((sum, food) => sum + share(food), 0) || 1;
   const placed: Placed[] = [];
   for (const food of [...foods].sort((a, b) => pieceOf(b).radius - pieceOf(a).radius)) {
@@ -103,18 +104,18 @@ export const colorOf = (foods: Food[]): string =>
 export function heap(pen: Pen, area: Area, foods: Food[], depths: string, scale = 1): void {
   pen.fill(roughen(pen.random, edgeOf(area, -9, 30), 5), depths);
   strew(
-    pen,
-    grow(area, 4),
+    pen.rough(),
+    grow(area, -3),
     foods.map((food) => ({
       ...food,
       browned: false,
       coat: null,
-      color: mix(food.color, shade(food.color, 0.3), 0.45),
+      color: shade(food.color, 0.16),
     })),
-    0.95,
-    scale * 1.08
+    0.9,
+    scale * 1.12
   );
-  strew(pen, grow(area, -Math.min(14, area.ry / 12)), foods, 0.85, scale);
+  strew(pen, grow(area, -Math.min(14, area.ry / 12)), foods, 0.92, scale);
 }
 
 /** The surface of a soup or a sauce. */
@@ -159,22 +160,4 @@ export function puddles(pen: Pen, area: Area, color: string, spacing: number): v
     WHITE,
     0.45
   );
-}
-
-/** The finishing scatter, thickest in the middle. */
-export function sprinkle(pen: Pen, area: Area, garnishes: Food[], amount = 1): void {
-  for (const food of garnishes
-    .slice(0, 4)
-    .reverse()
-    .sort((a, b) => pieceOf(b).radius - pieceOf(a).radius)) {
-    if (food.shape === 'citrus' && food.cut === 'garnish') {
-      for (const turn of [0.5, 0.85])
-        pieceOf(food).draw(pen.at(...onEdge(shrink(area, 0.76), turn), turn * 2 + 1, 1.3), food);
-    } else if (food.shape === 'paste') {
-      pieceOf(food).draw(pen.at(0, 0, 0, 1.9), food);
-    } else {
-      const cover = (food.shape === 'seed' ? 0.36 : 0.15) * amount;
-      strew(pen, shrink(area, 0.8), [food], cover / Math.sqrt(garnishes.length), 1.08);
-    }
-  }
 }

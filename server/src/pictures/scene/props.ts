@@ -1,6 +1,6 @@
 import { oval } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
-import { NOODLES, type Dish } from '../food/dish';
+import { isFluid, NOODLES, type Dish } from '../food/dish';
 import type { Food } from '../food/piece';
 import { uncutPieceOf } from '../food/pieceOf';
 import type { Form } from '../vocabulary';
@@ -28,9 +28,10 @@ const PRODUCE: Food['shape'][] = [
   'mushroom',
   'citrus',
   'fruit',
+  'banana',
 ];
 
-function cutlery(pen: Pen, theme: Theme, form: Form, dish: Dish): void {
+export function drawCutlery(pen: Pen, theme: Theme, form: Form, dish: Dish): void {
   const eastern = dish.foods.some(
     (food) =>
       /soy-sauce|miso|mirin/.test(food.id) ||
@@ -41,17 +42,9 @@ function cutlery(pen: Pen, theme: Theme, form: Form, dish: Dish): void {
   else fork(pen);
 }
 
-/** Beside the dish: something to eat it with on one side, and what it was made from on the other. */
-export function drawProps(
-  pen: Pen,
-  theme: Theme,
-  side: number,
-  form: Form,
-  dish: Dish,
-  fresh: Food[]
-): void {
+/** What the dish was made from, in the corners on one side. */
+export function drawProduce(pen: Pen, theme: Theme, side: number, dish: Dish, fresh: Food[]): void {
   const { random } = pen;
-  cutlery(pen.at(side * 346, -70, Math.PI / 2 - side * 0.06), theme, form, dish);
   const produce = fresh
     .filter((food) => PRODUCE.includes(food.shape))
     .sort((a, b) => b.grams - a.grams);
@@ -63,7 +56,9 @@ export function drawProps(
       food
     );
   });
-  const [garnish] = dish.garnishes;
+  const garnish = dish.garnishes.find(
+    (food) => !isFluid(food) && food.shape !== 'seed' && food.grams > 4
+  );
   if (garnish && produce.length < 2) {
     const saucer = pen.at(-side * 335, -up * 228);
     inked(saucer, oval(66), CHINA, 7);

@@ -61,9 +61,9 @@ const WEAVES: ((pen: Pen, color: string) => void)[] = [
   },
   function ticking(pen, color) {
     pen.fill(
-      times(11, (i) => band((i - 5) * 42, 7, CLOTH)),
+      times(6, (i) => band((i - 2.5) * 80, 19, CLOTH)),
       color,
-      0.55
+      0.4
     );
   },
 ];

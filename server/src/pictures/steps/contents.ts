@@ -5,7 +5,8 @@ import { GRAINS, gramsOf, isFine, isFluid, NOODLES, sauced, type Dish } from '..
 import { noodles, pieces, rice, smooth, soup, stew } from '../forms/loose';
 import { fleck, mixtureOf, speckle } from '../forms/mixture';
 import { circle, edgeOf, grow, onEdge, shrink, somewhereIn, type Area } from '../scene/area';
-import { droplets, pool, sprinkle, strew } from '../scene/heap';
+import { droplets, pool, strew } from '../scene/heap';
+import { sprinkle } from '../scene/toppings';
 
 const WATER = '#cfe6ea';
 const OIL = '#e6b93f';

@@ -1,12 +1,12 @@
 import { lighten } from '../canvas/color';
-import { move, oval, slab, spine } from '../canvas/geometry';
+import { oval } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
 import { dishOf, gramsOf, isFluid, type Dish } from '../food/dish';
 import type { Food } from '../food/piece';
 import { isHeated, Progress } from '../food/progress';
 import { DRAW_FORM } from '../forms/forms';
 import { edgeOf, type Filling } from '../scene/area';
-import { CHINA, HOLDERS, inked, type Holder } from '../scene/containers';
+import { drawLabel, HOLDERS, inked, type Holder } from '../scene/containers';
 import { drawCloth, drawSurface, themeOf, type Theme } from '../scene/table';
 import { spoon, steam, timer, whisk } from '../scene/utensils';
 import type { DrawnStep, Subject } from '../source';
@@ -83,12 +83,7 @@ function drawPacking(pen: Pen, theme: Theme, subject: Subject, dish: Dish): void
       lighten(theme.glaze, 0.25),
       12
     );
-    closed.solid(move(slab(66, 36, 4), 66, -30), CHINA, { round: 0, gloss: 0, lift: 2 });
-    closed.line(
-      [move(spine(44, 0, 3, 9), 66, -42), move(spine(26, 0, 3, 7), 48, -18)],
-      theme.glaze,
-      4
-    );
+    drawLabel(closed.at(62, -30, 0, 0.85), theme.glaze);
   }
   const offset = container === 'box' || container === 'tub' ? -80 : 0;
   HOLDERS[container](pen.at(offset, 10, 0, 0.76), theme, (inside, area) =>
