@@ -136,6 +136,6 @@ export const SHAPES = [
   'kernel',
   'banana',
   'strawberry',
-  'ball',
+  'ball', 'knob',
 ] as const;
 export type Shape = (typeof SHAPES)[number];
