@@ -52,7 +52,7 @@ export async function subscribe(page: Page): Promise<void> {
 
 /** Resolves once the app would open with no network. */
 export async function shellIsCached(page: Page): Promise<void> {
-  await page.waitForFunction('navigator.serviceWorker.controller !== null');
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
 interface Point {

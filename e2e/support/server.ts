@@ -8,6 +8,7 @@ const ROOT = path.join(__dirname, '../..');
 
 /** A few recipes that never change, for tests that count on exact amounts. */
 export const SMALL_CATALOG = path.join(ROOT, 'server/__tests__/fixtures/catalog');
+export const WEB_FOLDER = process.env.WEB_DIR ?? path.join(ROOT, 'dist/web');
 export const BUNDLED_CATALOG = path.join(ROOT, 'catalog');
 
 /** Node's arguments for the `meal-prep-recipe` command. */
@@ -28,12 +29,11 @@ export async function startServer({
   env = {},
 } = {}): Promise<RunningServer> {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'meal-prep-'));
-  const web = process.env.WEB_DIR ?? path.join(ROOT, 'dist/web');
 
   async function launch(port: string) {
     const child = spawn(
       process.execPath,
-      [...COMMAND, 'serve', '--web', web, '--catalog', catalog],
+      [...COMMAND, 'serve', '--web', WEB_FOLDER, '--catalog', catalog],
       {
         cwd: ROOT,
         env: {

@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, or its lists measure nothing and lose their place. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AvoidButton } from '@/components/discover/AvoidButton';
 import { HomeRows } from '@/components/discover/HomeRows';
 import { OfflineBanner } from '@/components/discover/OfflineBanner';
@@ -27,13 +27,16 @@ export function DiscoverScreen(): ReactElement {
       />
       <OfflineBanner />
       {hasRecipes ? (
-        <>
-          {/* Hidden, not removed, so that it is where it was left when the search is cleared. */}
-          <View style={searching ? styles.hidden : styles.shown}>
+        <View style={styles.fill}>
+          {/* It keeps its layout, to be where it was left when the search is cleared. */}
+          <View
+            aria-hidden={searching}
+            style={[StyleSheet.absoluteFill, searching && styles.hidden]}
+          >
             <HomeRows />
           </View>
           {searching && <Results browsing={browsing} />}
-        </>
+        </View>
       ) : (
         <Unavailable missing="No recipes are published yet" skeleton={<HomeSkeleton />} />
       )}
@@ -41,4 +44,11 @@ export function DiscoverScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: {
+    opacity: 0,
+    pointerEvents: 'none',
+    ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+  },
+});
