@@ -136,6 +136,7 @@ export const SHAPES = [
   'kernel',
   'banana',
   'strawberry',
-  'ball', 'knob',
+  'ball',
+  'knob',
 ] as const;
 export type Shape = (typeof SHAPES)[number];

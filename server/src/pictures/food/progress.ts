@@ -1,6 +1,7 @@
 import { brightness, enrich, lighten } from '../canvas/color';
 import type { DrawnStep, Subject } from '../source';
 import type { Shape } from '../vocabulary';
+import { type Cut } from '../vocabulary';
 import type { Food } from './piece';
 
 const BROWNING =
@@ -29,6 +30,19 @@ const appetising = (color: string): string =>
 export const isHeated = ({ kind }: DrawnStep): boolean =>
   kind === 'stove' || kind === 'oven' || kind === 'microwave';
 
+export const textOf = (steps: DrawnStep[]): string => steps.map(({ text }) => text).join(' ');
+
+/** Some cuts are made after the cooking, so they show only once a step has named them. */
+function cutSoFar({ shape, cut }: Food, said: string): Cut | null {
+  if (cut === 'mashed') return /mash|crush|blend|blitz/i.test(said) ? cut : null;
+  if (shape === 'egg' && /shells/i.test(said))
+    return /peel.*(halve|quarter|slice|chop|mash)/i.test(said) ? cut : 'whole';
+  if (shape !== 'meat' && shape !== 'fillet' && shape !== 'drumstick') return cut;
+  if (cut === 'shreds' || cut === 'flakes' || cut === 'torn')
+    return /shred|flake (it|the)|into .*flakes|pull|tear/i.test(said) ? cut : 'whole';
+  return cut === 'slices' && !/slice|cut|carve/i.test(said) ? 'whole' : cut;
+}
+
 /** Follows a recipe's ingredients from step to step. */
 export class Progress {
   /** By step order: that step, and all that lead to it. */
@@ -48,7 +62,10 @@ export class Progress {
   /** All that has come together by the end of a step. */
   after(step: DrawnStep): Food[] {
     const held = this.idsIn(step);
-    return this.foods(this.history(step)).filter((food) => held.has(food.id));
+    const history = this.history(step);
+    return this.foods(history)
+      .filter((food) => held.has(food.id))
+      .map((food) => ({ ...food, cut: cutSoFar(food, textOf(history)) }));
   }
 
   finished(): Food[] {

@@ -220,3 +220,20 @@ export const strawberry = piece(30, 36, (pen, food) => {
     0.9
   );
 });
+
+/** Of ginger. */
+export const knob = piece(42, 62, (pen, food) => {
+  const { color } = unpeeled(food);
+  pen.solid(
+    [dot(-16, -24, 26, 15, -1.9), dot(26, -22, 24, 14, -1), dot(14, 24, 22, 14, 1)],
+    color,
+    { gloss: 0 }
+  );
+  pen.solid(blob(pen.random, 60, 22, 0.12), color, { gloss: 0.2, lift: 1 });
+  pen.line(
+    along(4, (t) => move(points(0, -12, 3, 0, 0, 12), t * 66 - 33, 0)),
+    shade(color, 0.3),
+    1.8,
+    0.7
+  );
+});

@@ -3,7 +3,7 @@ import { oval } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
 import { dishOf, gramsOf, isFluid, type Dish } from '../food/dish';
 import type { Food } from '../food/piece';
-import { isHeated, Progress } from '../food/progress';
+import { isHeated, Progress, textOf } from '../food/progress';
 import { DRAW_FORM } from '../forms/forms';
 import { edgeOf, type Filling } from '../scene/area';
 import { drawLabel, HOLDERS, inked, type Holder } from '../scene/containers';
@@ -26,6 +26,8 @@ import {
   pot,
   tray,
 } from './cookware';
+
+const bag: Holder = (pen, theme, filling) => HOLDERS.bag(pen.at(0, 0, 0, 0.9), theme, filling);
 
 const VESSELS: Record<string, Holder> = {
   pan,
@@ -56,8 +58,6 @@ const FORMING_WORDS: Partial<Record<Form, RegExp>> = {
   fillets: /\b(fry|roast|bake|grill|lay)/i,
 };
 
-const textOf = (steps: DrawnStep[]): string => steps.map(({ text }) => text).join(' ');
-
 /** The dish so far. It takes the editor's colour once its sauce is mostly there. */
 function dishSoFar(subject: Subject, foods: Food[], finished: Food[]): Dish {
   const tinted = (all: Food[]): number =>
@@ -76,27 +76,32 @@ function drawPacking(pen: Pen, theme: Theme, subject: Subject, dish: Dish): void
         : 'box'
       : subject.container;
   if (container === 'box' || container === 'tub') {
-    const closed = pen.at(225, -60, 0.12);
+    const closed = pen.at(250, -60, 0.12);
     inked(
       closed,
       container === 'box' ? edgeOf({ rx: 200, ry: 165, power: 6 }) : oval(175),
       lighten(theme.glaze, 0.25),
       12
     );
-    drawLabel(closed.at(62, -30, 0, 0.85), theme.glaze);
+    drawLabel(closed.at(52, -70, 0, 0.85), theme.glaze);
   }
-  const offset = container === 'box' || container === 'tub' ? -80 : 0;
-  HOLDERS[container](pen.at(offset, 10, 0, 0.76), theme, (inside, area) =>
+  const offset = container === 'box' || container === 'tub' ? -70 : 0;
+  HOLDERS[container](pen.at(offset, 4, 0, 0.86), theme, (inside, area) =>
     DRAW_FORM[subject.form](inside, area, dish)
   );
 }
 
 /** The step's own vessel, or else the likeliest place for its food. */
-function holderOf({ toolIds, text }: DrawnStep, formed: boolean): Holder {
+function holderOf({ kind, toolIds, text }: DrawnStep, formed: boolean): Holder {
+  if (
+    kind !== 'stove' &&
+    /^(drain|cool .* cold tap)/i.test(text) &&
+    !/mash|stir|toss|mix/i.test(text)
+  )
+    return colander;
   const vessel = toolIds.map((id) => VESSELS[id.split('#')[0]]).findLast(Boolean);
   if (vessel) return vessel;
-  if (/\bbag\b/i.test(text))
-    return (pen, theme, filling) => HOLDERS.bag(pen.at(0, 0, 0, 0.85), theme, filling);
+  if (/\bbag\b/i.test(text)) return bag;
   if (/\b(drain|rinse|sieve|colander|cold tap)/i.test(text)) return colander;
   return formed
     ? (pen, _theme, filling) => filling(pen, { ...board(pen), unlined: true })
@@ -163,6 +168,6 @@ export function drawStep(pen: Pen, subject: Subject, step: DrawnStep): void {
   }
   if (onHob) steam(pen);
   if (step.kind === 'wait') timer(pen.at(300, 130, 0.15), theme.cloth);
-  else if (!formed && holder !== tray && holder !== colander)
+  else if (!formed && ![tray, colander, bag].includes(holder))
     (/whisk|beat/i.test(step.text) ? whisk : spoon)(pen.at(135, -85, -0.5));
 }
