@@ -1,18 +1,55 @@
 import { kitchenFor } from './kitchen';
 import { NOT_STARTED } from './progress';
 import { solve } from './search/solve';
-import { hasCycle, inWrittenOrder } from './steps';
+import { hasCycle, inWrittenOrder, stepFinder } from './steps';
 import { endOf } from './timeline';
 import type { PlanRecipe, Progress, Slot } from './types';
 
-const BUDGET = 500_000;
+const BUDGET = 1_000_000;
 
-/** One recipe's best slots. With its own vessels and the oven to itself, it always has some. */
-export function slotsAlone(recipe: PlanRecipe, progress = NOT_STARTED): Slot[] {
+type Search = Generator<Slot[] | undefined, void>;
+
+/** With its own vessels and the oven to itself, a recipe always has a plan. */
+function searchAlone(recipe: PlanRecipe, progress = NOT_STARTED): Search {
   const recipes = [hasCycle(recipe) ? inWrittenOrder(recipe) : recipe];
+  return solve({ recipes, kitchen: kitchenFor(recipes), progress, alone: [] }, BUDGET);
+}
+
+/** Runs the search until it finds slots that will do, or to its end. */
+function until(search: Search, willDo: (slots: Slot[]) => boolean): Slot[] {
   let best: Slot[] = [];
-  for (const slots of solve(recipes, kitchenFor(recipes), progress, BUDGET)) best = slots ?? best;
+  for (let slice = search.next(); !slice.done; slice = search.next())
+    if (slice.value && willDo((best = slice.value))) break;
   return best;
+}
+
+const slotsAlone = (recipe: PlanRecipe, progress?: Progress): Slot[] =>
+  until(searchAlone(recipe, progress), () => false);
+
+function keepsStands(recipe: PlanRecipe, slots: Slot[]): boolean {
+  const stepOf = stepFinder([recipe]);
+  return slots.every((from) => {
+    const latestMin = from.slotEndMin + (stepOf(from).maxStandMin ?? Infinity);
+    return slots.every(
+      (next) => next.slotStartMin <= latestMin || !stepOf(next).dependsOn.includes(from.stepOrder)
+    );
+  });
+}
+
+/** Slots for each recipe alone that need not be the quickest, but let no food stand needlessly. */
+export const roughlyAlone = (recipes: PlanRecipe[]): Slot[][] =>
+  recipes.map((recipe) => until(searchAlone(recipe), (slots) => keepsStands(recipe, slots)));
+
+/** Each recipe's slots alone: valid ones first and the best last, in a new array on any change. */
+export function* aloneInSlices(recipes: PlanRecipe[]): Generator<Slot[][], void> {
+  const searches = recipes.map((recipe) => searchAlone(recipe));
+  let alone = searches.map((search) => until(search, () => true));
+  yield alone;
+  for (const [index, search] of searches.entries())
+    for (const better of search) {
+      if (better) alone = alone.map((slots, other) => (other === index ? better : slots));
+      yield alone;
+    }
 }
 
 const shifted = (slot: Slot, minutes: number): Slot => ({
@@ -46,18 +83,4 @@ export function slotsInTurn(recipes: PlanRecipe[], progress: Progress): Slot[] {
   const untouched = recipes.filter((recipe) => startedOf(recipe).length === 0);
   const rest = untouched.map((recipe) => slotsAlone(recipe));
   return [...slots, ...oneAfterAnother(rest, Math.max(nowMin, endOf(slots)))];
-}
-
-/** The recipe with any `maxStandMin` that even its own best plan breaks raised to what that takes. */
-export function withStandsInReach(recipe: PlanRecipe, alone: Slot[]): PlanRecipe {
-  const slotOf = new Map(alone.map((slot) => [slot.stepOrder, slot]));
-  const steps = recipe.steps.map((step) => {
-    if (step.maxStandMin === undefined) return step;
-    const endMin = slotOf.get(step.order)?.slotEndMin ?? 0;
-    const stands = recipe.steps
-      .filter((next) => next.dependsOn.includes(step.order))
-      .map((next) => (slotOf.get(next.order)?.slotStartMin ?? 0) - endMin);
-    return { ...step, maxStandMin: Math.max(step.maxStandMin, ...stands) };
-  });
-  return { id: recipe.id, steps };
 }

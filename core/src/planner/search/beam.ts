@@ -3,62 +3,93 @@ import { Bounds, LATE_COST } from './bounds';
 import { isDeadlocked } from './deadlock';
 import { Delays } from './delay';
 import { Draft } from './draft';
-import { Layer } from './layer';
+import type { Layer } from './layer';
+import { MARKS } from './marks';
+import { Moves } from './moves';
 import type { Outlook } from './outlook';
-import { NEVER, NONE, type Problem, type Task } from './problem';
+import type { Problem, Task } from './problem';
+
+const { NEVER } = MARKS;
 
 /** About 3 ms on Hermes. */
-const SLICE_EFFORT = 6000;
+const SLICE_EFFORT = 5000;
+/** How many tasks a dive first takes back at a dead end. */
+const SETBACK = 6;
+
+/** Each slice of work yields the best plan so far, if there is one. */
+export type Slices<Result = void> = Generator<Draft | undefined, Result>;
 
 /** Builds plans one task at a time, keeping only the most promising drafts of each length. */
 export class Beam {
   best: Draft | undefined;
-  /** True once a pass has dropped nothing that could beat `best`. */
-  exhausted = false;
-  private judged = 0;
+  /** By task: the earliest that it can end in any plan. */
+  readonly earliestEnds: Int32Array;
+  private triedAll = false;
+  private sliceEnd = SLICE_EFFORT;
   private readonly root: Draft;
   private readonly bounds: Bounds;
   private readonly delays: Delays;
-  private readonly layer: Layer;
-  private readonly ready: Task[] = [];
-  private readonly readyAt: number[] = [];
+  private readonly moves: Moves;
 
   /** Only plans that cost less than `ceiling` are wanted. */
   constructor(
-    private readonly problem: Problem,
-    private readonly outlook: Outlook,
-    private ceiling: number
+    readonly problem: Problem,
+    readonly outlook: Outlook,
+    readonly layer: Layer,
+    public ceiling: number
   ) {
     this.root = Draft.fromHistory(problem);
     this.bounds = new Bounds(problem, outlook);
     this.delays = new Delays(problem, this.bounds, this.root);
-    this.layer = new Layer(problem);
+    this.moves = new Moves(problem, outlook);
     this.bounds.judge(this.root);
+    this.earliestEnds = this.bounds.ends.slice();
   }
 
-  /** Work done so far, counted in tasks looked at, so that it is the same on every machine. */
+  /** Work done so far, counted so that it is the same on every machine. */
   get effort(): number {
-    return this.judged * (this.outlook.ordered.length + 10) + 4 * this.delays.effort;
+    return this.bounds.effort;
   }
 
-  /** One pass that keeps `width` drafts of each length, in slices. */
-  *pass(width: number): Generator<void, void> {
-    const { layer } = this;
-    layer.begin(width);
-    let sliceEnd = this.effort + SLICE_EFFORT;
-    let drafts = this.root.bound < this.ceiling ? [layer.copyOf(this.root)] : [];
-    while (drafts.length > 0 && drafts[0].placed < this.problem.tasks.length) {
-      for (const draft of drafts) {
-        this.expand(draft);
-        layer.discard(draft);
-        if (this.effort < sliceEnd) continue;
-        yield;
-        sliceEnd = this.effort + SLICE_EFFORT;
-      }
-      drafts = layer.take();
-    }
+  /** True once no further pass can find a better plan. */
+  get exhausted(): boolean {
+    return this.triedAll || this.root.bound >= this.ceiling;
+  }
+
+  /** One pass that keeps `width` drafts of each length. */
+  *pass(width: number): Slices {
+    this.layer.overflowed = false;
+    let drafts = this.exhausted ? [] : [this.layer.copyOf(this.root)];
+    while (this.isUnfinished(drafts)) drafts = yield* this.advance(drafts, width);
     for (const draft of drafts) this.offer(draft);
-    this.exhausted = !layer.overflowed || this.root.bound >= this.ceiling;
+    this.triedAll = !this.layer.overflowed && !this.moves.skippedAny;
+    yield this.best;
+  }
+
+  /** Finds a first plan greedily. At a dead end it goes back, further and wider each time. */
+  *dive(maxEffort: number): Slices {
+    const { layer } = this;
+    const trail = [this.root];
+    let deadEnd = 0;
+    let width = 1;
+    while (!this.best && !this.exhausted && this.effort < maxEffort) {
+      const fromRoot = trail.length === 1;
+      layer.overflowed = false;
+      let drafts = [layer.copyOf(trail[trail.length - 1])];
+      while (this.isUnfinished(drafts) && this.effort < maxEffort) {
+        if (trail.length > deadEnd + SETBACK) width = 1;
+        drafts = yield* this.advance(drafts, width);
+        if (drafts.length > 0) trail.push(layer.copyOf(drafts[0]));
+      }
+      if (this.isUnfinished(drafts)) break;
+      for (const draft of drafts) this.offer(draft);
+      this.triedAll = fromRoot && !layer.overflowed && !this.moves.skippedAny;
+      deadEnd = Math.max(deadEnd, trail.length);
+      const kept = Math.max(1, trail.length - SETBACK * width);
+      for (const draft of trail.splice(kept)) layer.discard(draft);
+      width *= 2;
+    }
+    yield this.best;
   }
 
   /** Considers the plan that does the tasks in this order, each no sooner than `notBefore`. */
@@ -69,75 +100,45 @@ export class Beam {
       if (start === NEVER) return;
       draft.place(task, Math.max(start, notBefore(task)));
     }
-    if (draft.placed < this.problem.tasks.length) return;
+    if (this.isUnfinished([draft])) return;
     this.bounds.judge(draft);
     this.delays.apply(draft);
     this.offer(draft);
   }
 
-  private offer(plan: Draft): void {
+  offer(plan: Draft): void {
     if (plan.bound >= this.ceiling) return;
     this.best = plan;
     this.ceiling = plan.bound;
   }
 
-  private expand(parent: Draft): void {
-    const { ready, readyAt } = this;
-    const { ordered, keepsBoardOrder } = this.outlook;
-    const { ends } = parent;
-    let count = 0;
-    let boardRank = NONE;
-    // Nothing need start at or after `horizon`: `harmless` could have come first at no cost.
-    let horizon = NEVER;
-    let harmless: Task | undefined;
-    for (let i = 0; i < ordered.length; i++) {
-      const task = ordered[i];
-      if (ends[task.index] !== NONE) continue;
-      if (keepsBoardOrder && task.boardRank !== NONE) {
-        if (boardRank === NONE) boardRank = task.boardRank;
-        if (task.boardRank !== boardRank) continue;
-      }
-      const start = parent.earliestStart(task);
-      if (start === NEVER) continue;
-      ready[count] = task;
-      readyAt[count++] = start;
-      const handsFreeAt = task.handsOn ? start + task.minutes : start;
-      if (handsFreeAt < horizon && this.isHarmless(parent, task)) {
-        horizon = handsFreeAt;
-        harmless = task;
-      }
+  private isUnfinished(drafts: Draft[]): boolean {
+    return drafts.length > 0 && drafts[0].placed < this.problem.tasks.length;
+  }
+
+  /** The best drafts that are one task longer than these. */
+  private *advance(drafts: Draft[], width: number): Slices<Draft[]> {
+    for (const draft of drafts) {
+      this.expand(draft);
+      this.layer.discard(draft);
+      if (this.effort < this.sliceEnd) continue;
+      yield this.best;
+      this.sliceEnd = this.effort + SLICE_EFFORT;
     }
-    this.judged++;
-    for (let i = 0; i < count; i++) {
-      const task = ready[i];
-      if (task.handsOn && this.ceiling <= LATE_COST && this.spoilsFood(parent, task)) continue;
-      if (task === harmless) this.extend(parent, task, readyAt[i]);
+    return this.layer.take(width);
+  }
+
+  private expand(parent: Draft): void {
+    const { moves } = this;
+    moves.find(parent, this.ceiling > LATE_COST);
+    for (let i = 0; i < moves.count; i++) {
+      const task = moves.tasks[i];
+      let start = moves.starts[task.index];
+      if (task === moves.harmless) this.extend(parent, task, start);
       else
-        for (let start = readyAt[i]; start < horizon; start = parent.nextReuse(task, start))
+        for (; start < moves.horizon; start = parent.nextReuse(task, start))
           this.extend(parent, task, start);
     }
-  }
-
-  /** Whether starting the task sooner can stand in the way of nothing but the cook's hands. */
-  private isHarmless(draft: Draft, task: Task): boolean {
-    if (task.maxStandMin < NEVER || task.microwave) return false;
-    if (task.boardRank !== NONE && !(task.handsOn && this.outlook.keepsBoardOrder)) return false;
-    for (let i = 0; i < task.holds.length; i++)
-      if (draft.placedOf[task.holds[i].index] === 0) return false;
-    return true;
-  }
-
-  /** Whether the task keeps the cook from food that is standing, however the times are shifted. */
-  private spoilsFood(draft: Draft, task: Task): boolean {
-    const { stands } = this.problem;
-    const { ends } = draft;
-    for (let i = 0; i < stands.length; i++) {
-      const { from, next } = stands[i];
-      if (ends[from.index] === NONE || ends[next.index] !== NONE || next === task) continue;
-      const allowed = from.maxStandMin + (from.handsOn ? 0 : from.minutes);
-      if (draft.work + task.minutes - draft.workAt[from.index] > allowed) return true;
-    }
-    return false;
   }
 
   private extend(parent: Draft, task: Task, start: number): void {
@@ -149,7 +150,6 @@ export class Beam {
     if (layer.hasBetterThan(draft)) return layer.discard(draft);
     if (task.holds.length > 0 && isDeadlocked(draft, this.problem, this.outlook))
       return layer.discard(draft);
-    this.judged++;
     this.bounds.judge(draft);
     if (draft.lateMin > 0 && draft.bound - LATE_COST * draft.lateMin < this.ceiling)
       this.delays.apply(draft);

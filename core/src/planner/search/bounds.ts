@@ -2,12 +2,17 @@ import { RESIDUES } from '../../catalog/vocabulary';
 import { WASH_MINUTES } from '../washing';
 import { needsBoardWash, type Draft } from './draft';
 import type { Outlook } from './outlook';
-import { NEVER, NONE, OVEN, type Problem } from './problem';
+import { MARKS } from './marks';
+import type { Problem } from './problem';
 import { ToolBounds } from './toolBounds';
+
+const { NEVER, NONE, OVEN } = MARKS;
 
 /** The cost of a minute beyond a `maxStandMin`, which no saving of time can repay. */
 export const LATE_COST = 1_000_000;
 
+/** A tool counts as crowded when its queue ends this close to the end of the session. */
+const CROWDED_WITHIN_MIN = 20;
 const DISH = RESIDUES.indexOf('dish');
 export const T: any = (globalThis as any).TUNE ?? {};
 
@@ -15,6 +20,8 @@ export const T: any = (globalThis as any).TUNE ?? {};
 export class Bounds {
   /** By task: its end in the draft last judged, or else the earliest that it can end. */
   readonly ends: Int32Array;
+  /** Work done so far, counted in tasks looked at, so that it is the same on every machine. */
+  effort = 0;
   private readonly tools: ToolBounds;
   /** One bit for each residue that is still to come on the board. */
   private ranksToCome = 0;
@@ -30,29 +37,33 @@ export class Bounds {
 
   /** Sets the draft's `bound`, `lateMin` and `rank`. For a whole plan, the bound is its cost. */
   judge(draft: Draft): void {
-    const chains = this.chainFinish(draft);
-    const hands = this.handsFinish(draft);
     const { tools } = this;
+    const chains = this.chainFinish(draft);
+    this.holdBackForStands(draft);
+    const hands = this.handsFinish(draft);
     tools.judge(draft);
     const finish = Math.max(chains, hands, tools.finish, this.microwaveFinish);
     const washes = draft.washes + tools.washes + this.boardWashes(draft.boardRank);
     draft.lateMin = this.lateMinutes(draft);
     draft.bound = finish + WASH_MINUTES * washes + LATE_COST * draft.lateMin;
+    // Many drafts share a bound. The likeliest to reach it have the most slack everywhere else.
+    const idle = draft.now - draft.work;
+    const crowding = tools.crowding(finish - CROWDED_WITHIN_MIN);
     draft.rank =
       draft.bound +
-      (T.h ?? 0.3) * hands +
+      (T.h ?? 0.2) * hands +
+      (T.i ?? 0.3) * idle +
       (T.c ?? 0.05) * chains +
-      (T.t ?? 0.05) * tools.finish +
-      (T.i ?? 0.3) * (draft.now - draft.work) +
-      (T.w ?? 1) * washes +
-      (T.n ?? 0) * draft.now;
+      (T.w ?? 0.5) * washes +
+      (T.v ?? 0.12) * crowding;
   }
 
   /** Fills `ends` by following dependencies and the board's order, and returns the latest. */
   private chainFinish(draft: Draft): number {
     const { ends } = this;
-    const { ordered, tails, keepsBoardOrder } = this.outlook;
-    const { now } = draft;
+    const { ordered, after, tails, keepsBoardOrder } = this.outlook;
+    const { now, placedOf, queueUntil } = draft;
+    this.effort += ordered.length + 30;
     ends.set(draft.ends);
     let ranksToCome = 0;
     let boardRank = NONE;
@@ -71,11 +82,22 @@ export class Bounds {
         if (ends[index] > finish) finish = ends[index];
         continue;
       }
-      const { dependsOn, minutes } = task;
+      const { dependsOn, holds, minutes } = task;
       let start = now;
+      const fixed = after[index];
+      for (let f = 0; f < fixed.length; f++) if (ends[fixed[f]] > start) start = ends[fixed[f]];
       for (let d = 0; d < dependsOn.length; d++) {
         const end = ends[dependsOn[d].index];
         if (end > start) start = end;
+      }
+      for (let h = 0; h < holds.length; h++) {
+        const { tool, index, ovenSetting } = holds[h];
+        if (
+          queueUntil[tool] > start &&
+          placedOf[index] === 0 &&
+          (tool !== OVEN || ovenSetting !== draft.ovenSetting)
+        )
+          start = queueUntil[tool];
       }
       if (task.boardRank !== NONE) {
         ranksToCome |= 1 << task.boardRank;
@@ -106,6 +128,17 @@ export class Bounds {
     this.ranksToCome = ranksToCome;
     this.microwaveFinish = microwaveMinutes ? microwaveStart + microwaveMinutes + microwaveTail : 0;
     return finish > this.problem.historyEndMin ? finish : this.problem.historyEndMin;
+  }
+
+  /** A task whose food cannot stand ends no sooner than the next task allows. */
+  private holdBackForStands(draft: Draft): void {
+    const { ends } = this;
+    const { stands } = this.problem;
+    for (let i = stands.length - 1; i >= 0; i--) {
+      const { from, next, maxMin } = stands[i];
+      const end = ends[next.index] - next.minutes - maxMin;
+      if (end > ends[from.index] && draft.ends[from.index] === NONE) ends[from.index] = end;
+    }
   }
 
   /** The cook needs the sum of any set of tasks, from the first start, and then the least tail. */
@@ -142,10 +175,10 @@ export class Bounds {
     const { stands } = this.problem;
     let late = 0;
     for (let i = 0; i < stands.length; i++) {
-      const { from, next } = stands[i];
+      const { from, next, maxMin } = stands[i];
       const end = draft.ends[from.index];
       if (end === NONE) continue;
-      const over = this.ends[next.index] - next.minutes - end - from.maxStandMin;
+      const over = this.ends[next.index] - next.minutes - end - maxMin;
       if (over > 0) late += over;
     }
     return late;

@@ -1,6 +1,9 @@
 import type { Draft } from './draft';
 import type { HoldOutlook, Outlook } from './outlook';
-import { NEVER, OVEN, type Problem } from './problem';
+import { MARKS } from './marks';
+import type { Problem } from './problem';
+
+const { NEVER, OVEN } = MARKS;
 
 /** One bit for each tool that has none to spare. */
 function toolsAllHeld(draft: Draft, { firstVessel }: Problem): number {

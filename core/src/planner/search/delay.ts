@@ -1,13 +1,14 @@
 import type { Bounds } from './bounds';
 import { Draft } from './draft';
-import { NONE, type Problem } from './problem';
+import { MARKS } from './marks';
+import type { Problem } from './problem';
+
+const { NONE } = MARKS;
 
 const MAX_ROUNDS = 4;
 
 /** Starts tasks later where their food would otherwise stand too long: the oven waits to be lit. */
 export class Delays {
-  /** How many tasks have been placed again. */
-  effort = 0;
   private readonly starts: Int32Array;
   private readonly trial: Draft;
 
@@ -27,12 +28,12 @@ export class Delays {
     for (let round = 0; round < MAX_ROUNDS && draft.lateMin > 0; round++) {
       if (!this.chooseStarts(draft)) return;
       trial.copy(this.root);
+      trial.queueUntil.set(draft.queueUntil);
       while (trial.placed < draft.placed) {
         const task = tasks[draft.order[trial.placed]];
         const earliest = trial.earliestStart(task);
         trial.place(task, earliest > starts[task.index] ? earliest : starts[task.index]);
       }
-      this.effort += draft.placed;
       this.bounds.judge(trial);
       if (trial.lateMin >= draft.lateMin) return;
       draft.copy(trial);
@@ -48,9 +49,9 @@ export class Delays {
     for (let again = true; again; moved ||= again) {
       again = false;
       for (let i = stands.length - 1; i >= 0; i--) {
-        const { from, next } = stands[i];
+        const { from, next, maxMin } = stands[i];
         if (from.history || draft.ends[from.index] === NONE) continue;
-        const start = starts[next.index] - from.maxStandMin - from.minutes;
+        const start = starts[next.index] - maxMin - from.minutes;
         if (start <= starts[from.index]) continue;
         starts[from.index] = start;
         again = true;

@@ -1,6 +1,9 @@
 import { RESIDUES } from '../../catalog/vocabulary';
 import { needsWash } from '../washing';
-import { NEVER, NONE, OVEN, type Hold, type Problem, type Task } from './problem';
+import { MARKS } from './marks';
+import type { Hold, Problem, Task } from './problem';
+
+const { NEVER, NONE, OVEN } = MARKS;
 
 const BOARD_WASH = RESIDUES.map((last) => RESIDUES.map((next) => needsWash(last, next)));
 
@@ -22,6 +25,8 @@ export class Draft {
   readonly freeAt: Int32Array;
   /** By vessel: 1 if it is used and the next recipe can take it unwashed. */
   readonly reusable: Int32Array;
+  /** By tool, set by `Bounds`: no recipe that is waiting for it can have it sooner. */
+  readonly queueUntil: Int32Array;
 
   placed = 0;
   /** When the cook can start the next task. */
@@ -37,17 +42,21 @@ export class Draft {
   ovenC = NONE;
   /** The same for all drafts that have placed the same tasks. */
   fingerprint = 0;
+  /** The same for all drafts that have begun the same holds. */
+  holdsFingerprint = 0;
 
   /** Set by `Bounds`: no plan that begins this way costs less, or leaves food standing for less. */
   bound = 0;
   lateMin = 0;
   /** Set by `Bounds`: the lower, the more promising. */
   rank = 0;
+  /** Set by `Layer`, to break ties alike on engines whose sort is not stable. */
+  serial = 0;
 
   constructor(private readonly problem: Problem) {
     const tasks = problem.tasks.length;
     const vessels = problem.firstVessel[OVEN];
-    this.cells = new Int32Array(3 * tasks + problem.holds.length + 2 * vessels);
+    this.cells = new Int32Array(3 * tasks + problem.holds.length + 2 * vessels + OVEN + 1);
     let used = 0;
     const take = (length: number): Int32Array => this.cells.subarray(used, (used += length));
     this.ends = take(tasks).fill(NONE);
@@ -56,6 +65,7 @@ export class Draft {
     this.placedOf = take(problem.holds.length);
     this.freeAt = take(vessels);
     this.reusable = take(vessels);
+    this.queueUntil = take(OVEN + 1);
   }
 
   /** The draft that holds just what has really happened. */
@@ -85,6 +95,7 @@ export class Draft {
     this.ovenSetting = other.ovenSetting;
     this.ovenC = other.ovenC;
     this.fingerprint = other.fingerprint;
+    this.holdsFingerprint = other.holdsFingerprint;
     this.bound = other.bound;
     this.lateMin = other.lateMin;
     this.rank = other.rank;
@@ -141,6 +152,7 @@ export class Draft {
     }
     for (let i = 0; i < holds.length; i++) {
       const hold = holds[i];
+      if (this.placedOf[hold.index] === 0) this.holdsFingerprint ^= hold.fingerprint;
       if (hold.tool === OVEN) this.useOven(task, hold, end);
       else if (this.placedOf[hold.index] === 0) this.takeVessel(hold.tool, start);
     }

@@ -1,5 +1,9 @@
+import { T } from './bounds';
 import { Draft } from './draft';
-import { NONE, type Problem } from './problem';
+import { MARKS } from './marks';
+import type { Problem } from './problem';
+
+const { NONE } = MARKS;
 
 /** Whether `a` leaves the cook at least as well off as `b` does, with the same tasks placed. */
 function dominates(a: Draft, b: Draft, { stands }: Problem): boolean {
@@ -15,25 +19,21 @@ function dominates(a: Draft, b: Draft, { stands }: Problem): boolean {
   return true;
 }
 
-const byRank = (a: Draft, b: Draft): number => a.rank - b.rank;
+const REPEAT_PENALTY = 4;
+/** The rank of a draft that another has since been found to dominate. */
+const BEATEN = Number.MAX_SAFE_INTEGER;
+
+const byRank = (a: Draft, b: Draft): number => a.rank - b.rank || a.serial - b.serial;
 
 /** The most promising drafts of one length, none of them plainly worse than another. */
 export class Layer {
-  /** Whether a draft has been dropped for lack of room since `begin`. */
+  /** Whether a draft has been dropped for lack of room. */
   overflowed = false;
-  private width = 0;
-  /** Drafts that rank no better than this will not be kept. */
-  private cutoff = Infinity;
   private drafts: Draft[] = [];
   private readonly byTasksPlaced = new Map<number, Draft[]>();
   private readonly spare: Draft[] = [];
 
   constructor(private readonly problem: Problem) {}
-
-  begin(width: number): void {
-    this.width = width;
-    this.overflowed = false;
-  }
 
   copyOf(draft: Draft): Draft {
     const copy = this.spare.pop() ?? new Draft(this.problem);
@@ -54,29 +54,40 @@ export class Layer {
   }
 
   add(draft: Draft): void {
-    if (draft.rank >= this.cutoff) return this.discard(draft);
     const rivals = this.byTasksPlaced.get(draft.fingerprint);
     if (rivals) {
       for (let i = 0; i < rivals.length; i++)
-        if (dominates(draft, rivals[i], this.problem)) rivals[i].rank = Infinity;
+        if (dominates(draft, rivals[i], this.problem)) rivals[i].rank = BEATEN;
       rivals.push(draft);
     } else this.byTasksPlaced.set(draft.fingerprint, [draft]);
-    this.drafts.push(draft);
+    draft.serial = this.drafts.push(draft);
   }
 
   /** Hands over the drafts kept, best first, and is then empty. */
-  take(): Draft[] {
-    const kept = this.drafts.sort(byRank);
-    while (
-      kept.length > 0 &&
-      (kept.length > this.width || kept[kept.length - 1].rank === Infinity)
-    ) {
-      const draft = kept.pop() as Draft;
-      if (draft.rank < Infinity) this.overflowed = true;
-      this.discard(draft);
-    }
+  take(width: number): Draft[] {
+    const { drafts } = this;
     this.drafts = [];
     this.byTasksPlaced.clear();
-    return kept;
+    drafts.sort(byRank);
+    let alive = drafts.length;
+    while (alive > 0 && drafts[alive - 1].rank === BEATEN) alive--;
+    if (alive > width) {
+      this.overflowed = true;
+      if (width > 1) this.spreadBets(drafts);
+    }
+    for (const dropped of drafts.splice(Math.min(alive, width))) this.discard(dropped);
+    return drafts;
+  }
+
+  /** Drafts that have taken the same tools tend to fail together, so repeats move down the list. */
+  private spreadBets(drafts: Draft[]): void {
+    const seen = new Map<number, number>();
+    for (const draft of drafts) {
+      const repeats = seen.get(draft.holdsFingerprint) ?? 0;
+      seen.set(draft.holdsFingerprint, repeats + 1);
+      // clz32 gives a whole logarithm, which is the same on every engine.
+      draft.rank += (T.niche ?? REPEAT_PENALTY) * (31 - Math.clz32(repeats + 1));
+    }
+    drafts.sort(byRank);
   }
 }

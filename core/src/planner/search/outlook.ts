@@ -1,5 +1,8 @@
 import { dependencyOrder } from '../steps';
-import { NONE, OVEN, type Hold, type Problem, type Task } from './problem';
+import { MARKS } from './marks';
+import type { Hold, Problem, Task } from './problem';
+
+const { NONE, OVEN, TRAY } = MARKS;
 
 export interface HoldOutlook {
   hold: Hold;
@@ -9,6 +12,8 @@ export interface HoldOutlook {
   /** The least that it lasts, and the least that the session goes on after it. */
   minutes: number;
   tail: number;
+  /** How long its tasks are on a tray. */
+  trayMinutes: number;
   /** Other holds that must begin before this one can end. */
   awaits: Hold[];
 }
@@ -16,6 +21,8 @@ export interface HoldOutlook {
 /** What holds in every plan of a problem, worked out once before the search. */
 export interface Outlook {
   keepsBoardOrder: boolean;
+  /** By task: others that it is made to follow, to narrow the search. */
+  after: number[][];
   /** The tasks still to start, each after all that it must follow. */
   ordered: Task[];
   /** By task: the least that the session goes on after it. */
@@ -91,9 +98,17 @@ function leastMinutes(hold: Hold, ordered: Task[], before: number[][]): number {
   return Math.max(work, ...hold.tasks.map((task) => ends[task.index]));
 }
 
+/** What `outlookOf` costs, in the units of the search's effort. */
+export const outlookEffort = ({ tasks }: Problem): number => 2 * tasks.length ** 2 + 500;
+
 /** Null when the recipes' own dependencies rule out the board's order. */
-export function outlookOf({ tasks, holds }: Problem, keepsBoardOrder: boolean): Outlook | null {
+export function outlookOf(
+  { tasks, holds }: Problem,
+  keepsBoardOrder: boolean,
+  after: number[][] = tasks.map(() => [])
+): Outlook | null {
   const before = predecessors(tasks, keepsBoardOrder);
+  after.forEach((earlier, index) => before[index].push(...earlier));
   const order = dependencyOrder(before);
   if (!order) return null;
   const ordered = order.map((index) => tasks[index]).filter((task) => !task.history);
@@ -111,6 +126,10 @@ export function outlookOf({ tasks, holds }: Problem, keepsBoardOrder: boolean): 
       firsts: hold.tasks.filter((task) => !hold.tasks.some((other) => isAfter(task, other))),
       lasts,
       minutes: leastMinutes(hold, ordered, before),
+      trayMinutes: hold.tasks.reduce(
+        (sum, task) => sum + (task.holds.some(({ tool }) => tool === TRAY) ? task.minutes : 0),
+        0
+      ),
       tail: Math.min(...lasts.map((task) => tails[task.index])),
       awaits: holds.filter((other) => other !== hold && other.tasks.some(isAwaited)),
     });
@@ -118,5 +137,5 @@ export function outlookOf({ tasks, holds }: Problem, keepsBoardOrder: boolean): 
   byTool[OVEN].sort(
     (a, b) => a.hold.ovenSetting - b.hold.ovenSetting || a.hold.index - b.hold.index
   );
-  return { keepsBoardOrder, ordered, tails, handsOn, holds: byTool };
+  return { keepsBoardOrder, after, ordered, tails, handsOn, holds: byTool };
 }

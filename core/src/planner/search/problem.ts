@@ -1,13 +1,20 @@
 import { isHandsOn, RESIDUES, VESSELS } from '../../catalog/vocabulary';
-import { BOARD, kitchenFor, vesselOf } from '../kitchen';
+import { BOARD, vesselOf } from '../kitchen';
 import { stepKey } from '../steps';
 import type { Kitchen, PlanRecipe, PlanStep, Progress, Slot, StepRef } from '../types';
+import { MARKS } from './marks';
+import { scatter } from './scatter';
 
-/** Later than any plan, and still a small integer, which engines handle fastest. */
-export const NEVER = 1 << 28;
-export const NONE = -1;
-/** The oven's tool number. The vessels' numbers are their places in `VESSELS`. */
-export const OVEN = VESSELS.length;
+const { NEVER, NONE, OVEN } = MARKS;
+
+export interface Session {
+  /** With no cycle, and none that needs more than the kitchen has. */
+  recipes: PlanRecipe[];
+  kitchen: Kitchen;
+  progress: Progress;
+  /** Each recipe's slots when it is cooked alone, where those are known. */
+  alone: Slot[];
+}
 
 /** A step, as the search reads it. */
 export interface Task {
@@ -23,7 +30,8 @@ export interface Task {
   /** Its residue's place in `RESIDUES`, or `NONE` if it is not on the board. */
   boardRank: number;
   ovenC: number;
-  maxStandMin: number;
+  /** Whether what follows it must start within a time. */
+  hasStand: boolean;
   dependsOn: Task[];
   holds: Hold[];
 }
@@ -31,6 +39,7 @@ export interface Task {
 /** One recipe's claim on a vessel or the oven, from the first of these tasks to the last. */
 export interface Hold {
   index: number;
+  fingerprint: number;
   tool: number;
   tasks: Task[];
   plain: boolean;
@@ -38,10 +47,11 @@ export interface Hold {
   ovenSetting: number;
 }
 
-/** `next` must start within `from.maxStandMin` of the end of `from`. */
+/** `next` must start within `maxMin` of the end of `from`. */
 export interface Stand {
   from: Task;
   next: Task;
+  maxMin: number;
 }
 
 export interface Problem {
@@ -52,6 +62,8 @@ export interface Problem {
   /** The vessels of tool `t` are numbered from `firstVessel[t]` up to `firstVessel[t + 1]`. */
   firstVessel: number[];
   nowMin: number;
+  /** Whether a plan that leaves food standing too long is better than none. */
+  mayBeLate: boolean;
   /** When the last of the started tasks ends. */
   historyEndMin: number;
   /** The tasks still to start and their starts, in the order of the plan being followed. */
@@ -69,7 +81,7 @@ function toTask(recipeId: string, step: PlanStep, history: Slot | undefined): Ta
     microwave: step.kind === 'microwave',
     boardRank: step.toolIds.includes(BOARD) ? RESIDUES.indexOf(step.residue) : NONE,
     ovenC: step.ovenC ?? 0,
-    maxStandMin: step.maxStandMin ?? NEVER,
+    hasStand: step.maxStandMin !== undefined,
     dependsOn: [],
     holds: [],
   };
@@ -82,6 +94,7 @@ function addHolds(steps: PlanStep[], tasks: Task[], holds: Hold[]): void {
     const oneHeat = users.every(({ ovenC }) => ovenC === users[0].ovenC);
     const hold = {
       index: holds.length,
+      fingerprint: 0,
       tool,
       tasks: users,
       plain: steps.every((step) => !uses(step) || step.residue === 'plain'),
@@ -97,17 +110,46 @@ function addHolds(steps: PlanStep[], tasks: Task[], holds: Hold[]): void {
   }
 }
 
-export function toProblem(recipes: PlanRecipe[], kitchen: Kitchen, progress: Progress): Problem {
-  const started = new Map(progress.started.map((slot) => [stepKey(slot), slot]));
+/** Makes one recipe's tasks wait for each other, and returns the limits on those waits. */
+function link(steps: PlanStep[], tasks: Task[], alone: Map<string, Slot>): Stand[] {
+  const stands: Stand[] = [];
+  tasks.forEach((next, place) => {
+    if (next.history) return;
+    next.dependsOn = tasks.filter(({ ref }) => steps[place].dependsOn.includes(ref.stepOrder));
+    for (const from of next.dependsOn) {
+      const { maxStandMin } = steps[tasks.indexOf(from)];
+      if (maxStandMin === undefined) continue;
+      // A limit that the recipe breaks even alone is raised to what it then takes.
+      const startMin = alone.get(stepKey(next.ref))?.slotStartMin ?? 0;
+      const endMin = alone.get(stepKey(from.ref))?.slotEndMin ?? 0;
+      stands.push({ from, next, maxMin: Math.max(maxStandMin, startMin - endMin) });
+    }
+  });
+  return stands;
+}
+
+function numberVessels(holds: Hold[], owned: Kitchen): number[] {
+  const firstVessel = [0];
+  VESSELS.forEach((vessel, tool) => {
+    const uses = holds.filter((hold) => hold.tool === tool).length;
+    firstVessel.push(firstVessel[tool] + Math.min(owned[vessel], uses));
+  });
+  return firstVessel;
+}
+
+const byStep = (slots: Slot[]): Map<string, Slot> =>
+  new Map(slots.map((slot) => [stepKey(slot), slot]));
+
+export function toProblem({ recipes, kitchen, progress, alone }: Session): Problem {
+  const started = byStep(progress.started);
+  const slotsAlone = byStep(alone);
   const holds: Hold[] = [];
+  const stands: Stand[] = [];
   const all = recipes.flatMap(({ id, steps }) => {
     const own = steps.map((step) =>
       toTask(id, step, started.get(stepKey({ recipeId: id, stepOrder: step.order })))
     );
-    own.forEach((task, index) => {
-      if (task.history) return;
-      task.dependsOn = own.filter(({ ref }) => steps[index].dependsOn.includes(ref.stepOrder));
-    });
+    stands.push(...link(steps, own, slotsAlone));
     addHolds(steps, own, holds);
     return own;
   });
@@ -117,27 +159,24 @@ export function toProblem(recipes: PlanRecipe[], kitchen: Kitchen, progress: Pro
     ...[...started.keys()].flatMap((key) => byKey.get(key) ?? []),
     ...all.filter((task) => !task.history),
   ];
+  tasks.forEach((task, index) => (task.index = index));
   let bits = 1;
-  tasks.forEach((task, index) => {
-    bits = (bits * 48_271) % 2_147_483_647;
-    task.index = index;
-    task.fingerprint = bits >> 1;
-  });
-  const stands = tasks.flatMap((next) =>
-    next.dependsOn.filter((from) => from.maxStandMin < NEVER).map((from) => ({ from, next }))
-  );
+  for (const member of [...tasks, ...holds]) member.fingerprint = (bits = scatter(bits)) >> 1;
 
-  const owned = kitchenFor(recipes, kitchen);
-  const firstVessel = [0];
-  VESSELS.forEach((vessel, tool) => {
-    const uses = holds.filter((hold) => hold.tool === tool).length;
-    firstVessel.push(firstVessel[tool] + Math.min(owned[vessel], uses));
-  });
-  const historyEndMin = Math.max(0, ...progress.started.map((slot) => slot.slotEndMin));
   const planned = new Map<Task, number>();
   for (const slot of progress.planned ?? []) {
     const task = byKey.get(stepKey(slot));
     if (task && !task.history) planned.set(task, slot.slotStartMin);
   }
-  return { tasks, holds, stands, firstVessel, nowMin: progress.nowMin, historyEndMin, planned };
+  return {
+    tasks,
+    holds,
+    stands,
+    firstVessel: numberVessels(holds, kitchen),
+    nowMin: progress.nowMin,
+    // Before anything is started, cooking in turn is a way to keep every limit.
+    mayBeLate: recipes.length === 1 || started.size > 0,
+    historyEndMin: Math.max(0, ...progress.started.map((slot) => slot.slotEndMin)),
+    planned,
+  };
 }

@@ -1,6 +1,6 @@
-import type { Kitchen, PlanRecipe, Progress, Slot } from '../types';
+import type { Slot } from '../types';
 import type { Draft } from './draft';
-import { toProblem, type Problem, type Task } from './problem';
+import { toProblem, type Problem, type Session, type Task } from './problem';
 import { search } from './search';
 import { tighten } from './tighten';
 
@@ -23,16 +23,11 @@ function toSlots(problem: Problem, draft: Draft): Slot[] {
 }
 
 /**
- * Searches in slices for the best times of acyclic recipes' steps.
+ * Searches in slices for the best times of the steps.
  * A slice gives the steps in cooking order if it found a better plan.
  */
-export function* solve(
-  recipes: PlanRecipe[],
-  kitchen: Kitchen,
-  progress: Progress,
-  budget: number
-): Generator<Slot[] | undefined, void> {
-  const problem = toProblem(recipes, kitchen, progress);
+export function* solve(session: Session, budget: number): Generator<Slot[] | undefined, void> {
+  const problem = toProblem(session);
   let best: Draft | undefined;
   for (const draft of search(problem, budget)) {
     yield draft && draft !== best ? toSlots(problem, draft) : undefined;

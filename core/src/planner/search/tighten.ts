@@ -1,4 +1,7 @@
-import { NEVER, NONE, OVEN, type Hold, type Problem, type Task } from './problem';
+import { MARKS } from './marks';
+import type { Hold, Problem, Task } from './problem';
+
+const { NEVER, NONE, OVEN } = MARKS;
 
 interface Span {
   start: number;
@@ -63,7 +66,7 @@ class Timetable {
       ...tasks.filter(follows).map((other) => this.span(other).end),
       ...stands
         .filter(({ from }) => from === task)
-        .map(({ next }) => starts[next.index] - task.maxStandMin - task.minutes)
+        .map(({ next, maxMin }) => starts[next.index] - maxMin - task.minutes)
     );
   }
 

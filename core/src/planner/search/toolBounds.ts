@@ -1,6 +1,9 @@
 import type { Draft } from './draft';
 import type { HoldOutlook, Outlook } from './outlook';
-import { NEVER, NONE, OVEN, type Problem } from './problem';
+import { MARKS } from './marks';
+import type { Problem } from './problem';
+
+const { NEVER, NONE, OVEN, TRAY } = MARKS;
 
 /** What the queues for vessels and the oven must still cost, given each task's earliest end. */
 export class ToolBounds {
@@ -8,6 +11,8 @@ export class ToolBounds {
   finish = 0;
   /** At least this many more vessels will need washing. */
   washes = 0;
+  /** By tool: the least that the session lasts on account of its queue. */
+  private readonly finishes: number[] = Array(OVEN + 1).fill(0);
   /** When each vessel of one kind can be free, soonest first. */
   private readonly freeTimes: number[] = [];
 
@@ -19,13 +24,26 @@ export class ToolBounds {
 
   judge(draft: Draft): void {
     const { holds } = this.outlook;
-    this.finish = holds[OVEN].length > 1 ? this.ovenFinish(draft) : 0;
+    this.finish = 0;
     this.washes = 0;
-    for (let tool = 0; tool < OVEN; tool++)
-      if (holds[tool].length > 0) this.judgeVessel(draft, tool);
+    for (let tool = 0; tool <= OVEN; tool++) {
+      if (holds[tool].length === 0) continue;
+      const finish = tool === OVEN ? this.ovenFinish(draft) : this.vesselFinish(draft, tool);
+      this.finishes[tool] = finish;
+      if (finish > this.finish) this.finish = finish;
+    }
   }
 
-  private judgeVessel(draft: Draft, tool: number): void {
+  /** The sum of the tools' finishes, each counted as no less than `floor`, and the oven's twice. */
+  crowding(floor: number): number {
+    const { finishes } = this;
+    let sum = finishes[OVEN] > floor ? finishes[OVEN] : floor;
+    for (let tool = 0; tool <= OVEN; tool++) sum += finishes[tool] > floor ? finishes[tool] : floor;
+    return sum;
+  }
+
+  /** Also adds the vessel's washes to `washes`. */
+  private vesselFinish(draft: Draft, tool: number): number {
     const holds = this.outlook.holds[tool];
     const { placedOf } = draft;
     let count = 0;
@@ -51,7 +69,7 @@ export class ToolBounds {
         if (hold.plain) reusable++;
       }
     }
-    if (firstStart === NEVER) return;
+    if (firstStart === NEVER) return 0;
 
     const { firstVessel } = this.problem;
     for (let vessel = firstVessel[tool]; vessel < firstVessel[tool + 1]; vessel++) {
@@ -63,14 +81,14 @@ export class ToolBounds {
 
     // The holds are poured into the vessels that are free soonest, as if they could be split.
     const { freeTimes } = this;
+    draft.queueUntil[tool] = freeTimes[0];
     let level = NEVER;
     for (let used = 0; used < count && freeTimes[used] < level; used++) {
       minutes += freeTimes[used] > firstStart ? freeTimes[used] : firstStart;
       const shared = ((minutes + used) / (used + 1)) | 0;
       if (shared < level) level = shared;
     }
-    if (level + leastTail > this.finish) this.finish = level + leastTail;
-    if (freeTimes[0] + longest > this.finish) this.finish = freeTimes[0] + longest;
+    return level + leastTail > freeTimes[0] + longest ? level + leastTail : freeTimes[0] + longest;
   }
 
   /** Each setting other than the present one needs the oven to itself for its longest hold. */
@@ -81,6 +99,8 @@ export class ToolBounds {
     let leastTail = NEVER;
     let minutes = 0;
     let setting = NONE;
+    let onTrays = 0;
+    const trays = this.problem.firstVessel[TRAY + 1] - this.problem.firstVessel[TRAY] || 1;
     let longest = 0;
     for (let i = 0; i < holds.length; i++) {
       const outlook = holds[i];
@@ -89,11 +109,17 @@ export class ToolBounds {
         const end = this.endOf(outlook);
         if (end > freeAt) freeAt = end;
       } else if (hold.ovenSetting !== draft.ovenSetting) {
-        if (hold.ovenSetting !== setting) longest = 0;
+        if (hold.ovenSetting !== setting) {
+          longest = 0;
+          onTrays = 0;
+        }
         setting = hold.ovenSetting;
-        if (outlook.minutes > longest) {
-          minutes += outlook.minutes - longest;
-          longest = outlook.minutes;
+        onTrays += outlook.trayMinutes;
+        const shared = ((onTrays + trays - 1) / trays) | 0;
+        const turn = outlook.minutes > shared ? outlook.minutes : shared;
+        if (turn > longest) {
+          minutes += turn - longest;
+          longest = turn;
         }
         const start = this.startOf(outlook);
         if (start < firstStart) firstStart = start;
@@ -101,16 +127,32 @@ export class ToolBounds {
       }
     }
     if (firstStart === NEVER) return 0;
-    return (freeAt > firstStart ? freeAt : firstStart) + minutes + leastTail;
+    draft.queueUntil[OVEN] = freeAt;
+    // A hold at the present setting either joins in now or takes a turn of its own.
+    const opensAt = freeAt > firstStart ? freeAt : firstStart;
+    let finish = opensAt;
+    for (let i = 0; i < holds.length; i++) {
+      const outlook = holds[i];
+      if (outlook.hold.ovenSetting !== draft.ovenSetting || draft.placedOf[outlook.hold.index] > 0)
+        continue;
+      const joined = this.endOf(outlook);
+      const end = joined < opensAt + outlook.minutes ? joined : opensAt + outlook.minutes;
+      if (end > finish) finish = end;
+      if (outlook.tail < leastTail) leastTail = outlook.tail;
+    }
+    return finish + minutes + leastTail;
   }
 
-  private startOf({ firsts }: HoldOutlook): number {
+  /** The hold's last `minutes` begin no sooner than this. */
+  private startOf(outlook: HoldOutlook): number {
+    const { firsts } = outlook;
     let start = NEVER;
     for (let i = 0; i < firsts.length; i++) {
       const own = this.ends[firsts[i].index] - firsts[i].minutes;
       if (own < start) start = own;
     }
-    return start;
+    const lastStretch = this.endOf(outlook) - outlook.minutes;
+    return lastStretch > start ? lastStretch : start;
   }
 
   private endOf({ lasts }: HoldOutlook): number {
