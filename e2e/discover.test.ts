@@ -217,6 +217,10 @@ test('Recipe Detail scales, names its allergens and book, and suggests dishes to
   await button(page.getByRole('region', { name: 'Cook alongside' }), BEANS).tap();
   await button(page, 'Weekday lunchboxes').tap();
   await expectCards(page, ['Ginger pork', 'Japanese mushroom rice', BEANS]);
+  await button(page, 'Back').tap();
+  await page.getByRole('heading', { name: BEANS }).waitFor();
+  await button(page, 'Back').tap();
+  await page.getByRole('heading', { name: TERIYAKI }).waitFor();
 });
 
 test.each([

@@ -9,6 +9,7 @@ import { HomeSkeleton } from '@/components/discover/Skeletons';
 import { Unavailable } from '@/components/discover/Unavailable';
 import { Screen } from '@/components/ui/Screen';
 import { Wordmark } from '@/components/ui/Wordmark';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSuitableRecipes } from '@/hooks/useAvoidance';
 import { useBrowsing } from '@/hooks/useBrowsing';
 import { useRecipes } from '@/hooks/useCatalog';
@@ -17,6 +18,7 @@ export function DiscoverScreen(): ReactElement {
   const hasRecipes = useRecipes().length > 0;
   const browsing = useBrowsing(useSuitableRecipes());
   const searching = browsing.searched !== '';
+  useAndroidBack(searching ? () => browsing.setQuery('') : undefined);
   return (
     <Screen title={<Wordmark />} actions={<AvoidButton />}>
       <SearchField

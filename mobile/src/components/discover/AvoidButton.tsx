@@ -14,7 +14,7 @@ export function AvoidButton(): ReactElement {
   return (
     <Touchable
       aria-label="Foods I avoid"
-      onPress={() => router.push('/avoid')}
+      onPress={() => router.navigate('/avoid')}
       style={styles.button}
     >
       <Icon name="slash" size={18} />

@@ -25,7 +25,7 @@ export function RowHeading({ title, href }: HeadingProps): ReactElement {
       {href && (
         <Touchable
           aria-label={`See all: ${title}`}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
           style={styles.more}
         >
           <Text variant="small">See all</Text>

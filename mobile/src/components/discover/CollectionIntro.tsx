@@ -31,7 +31,7 @@ export function CollectionIntro({
         <Banner
           icon="slash"
           text={`The foods you avoid hide ${countOf(avoidedCount, 'dish', 'dishes')}.`}
-          action={{ title: 'Change', onPress: () => router.push('/avoid') }}
+          action={{ title: 'Change', onPress: () => router.navigate('/avoid') }}
         />
       )}
     </View>

@@ -1,9 +1,9 @@
 import type { Book } from '@meal-prep/core/catalog/schema';
 import { countOf } from '@meal-prep/core/cooking/words';
 import { ALL_SHELF_ID, isCategory, type Shelf } from '@meal-prep/core/discover/shelves';
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { memo, useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useCardLayout } from '@/hooks/useCardLayout';
@@ -53,6 +53,8 @@ export const HomeRows = memo(function HomeRows(): ReactElement {
   const shelves = useShelves();
   const features = useFeaturesShowing();
   const books = useBooks();
+  const list = useRef<FlashListRef<Row>>(null);
+  useScrollToTop(list);
   const rows = useMemo(() => {
     const filled: Row[] = shelves.filter(
       ({ id, recipes }) => id !== ALL_SHELF_ID && recipes.length > 0
@@ -62,6 +64,7 @@ export const HomeRows = memo(function HomeRows(): ReactElement {
   }, [shelves, books]);
   return (
     <FlashList
+      ref={list}
       data={rows}
       renderItem={({ item }) => <HomeRow row={item} />}
       getItemType={(row) => ('books' in row ? 'books' : 'shelf')}
@@ -81,7 +84,7 @@ export const HomeRows = memo(function HomeRows(): ReactElement {
         <Button
           variant="secondary"
           title="Browse all recipes"
-          onPress={() => router.push(`/category/${ALL_SHELF_ID}`)}
+          onPress={() => router.navigate(`/category/${ALL_SHELF_ID}`)}
           style={styles.browse}
         />
       }

@@ -29,7 +29,7 @@ export function MosaicCard({ title, detail, recipes, href, large }: Props): Reac
       aria-label={title}
       aria-describedby={detailId}
       accessibilityHint={detail}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={cardStyles.card}
     >
       <View style={[cardStyles.picture, styles.mosaic]}>

@@ -42,7 +42,7 @@ export function NoResults({ browsing, onSearchAll }: Props): ReactElement {
       return {
         title,
         detail: `The foods you avoid hide ${countOf(avoided, 'recipe')}.`,
-        action: { title: 'Foods I avoid', onPress: () => router.push('/avoid') },
+        action: { title: 'Foods I avoid', onPress: () => router.navigate('/avoid') },
       };
     }
     if (narrower) {

@@ -29,7 +29,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, note }: Props): Rea
         aria-label={recipe.title}
         aria-describedby={factsId}
         accessibilityHint={description}
-        onPress={() => router.push(`/recipe/${recipe.id}`)}
+        onPress={() => router.navigate(`/recipe/${recipe.id}`)}
         style={cardStyles.card}
       >
         <Picture path={recipe.photoUrl} alt="" color={recipe.color} style={cardStyles.picture} />

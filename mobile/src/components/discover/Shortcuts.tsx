@@ -15,16 +15,21 @@ export function Shortcuts({ categories }: { categories: Shelf[] }): ReactElement
         selected
         icon="shuffle"
         title="Auto pick"
-        onPress={() => router.push('/auto-pick')}
+        onPress={() => router.navigate('/auto-pick')}
       />
       <Chip
         role="button"
         icon="grid"
         title="Categories"
-        onPress={() => router.push('/categories')}
+        onPress={() => router.navigate('/categories')}
       />
       {categories.slice(0, SHORTCUT_CATEGORIES).map(({ id, name }) => (
-        <Chip key={id} role="button" title={name} onPress={() => router.push(`/category/${id}`)} />
+        <Chip
+          key={id}
+          role="button"
+          title={name}
+          onPress={() => router.navigate(`/category/${id}`)}
+        />
       ))}
     </ChipRow>
   );

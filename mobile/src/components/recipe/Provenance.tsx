@@ -16,7 +16,7 @@ export function Provenance({ recipe }: { recipe: Recipe }): ReactElement {
             icon="book-open"
             title={book.title}
             detail={book.credit || undefined}
-            onPress={() => router.push(`/book/${book.id}`)}
+            onPress={() => router.navigate(`/book/${book.id}`)}
           />
         </Group>
       )}
