@@ -20,7 +20,7 @@ export interface Finish {
 
 const SHADOW = '#3a1606';
 /** Smaller shapes than this gain nothing from a gradient, which is slow to paint. */
-const SMALLEST_GRADIENT = 11;
+const SMALLEST_GRADIENT = 15;
 
 /** Draws in its own place, angle and scale, under a light that does not turn with it. */
 export class Pen {
@@ -86,7 +86,11 @@ export class Pen {
   }
 
   shadow(shapes: Curves, lift: number, opacity = 0.26): void {
-    const cast = this.onSheet(shapes).map((shape) => new Relief(shape).grown(lift * 0.4, lift));
+    // The reversed shape cuts out what the object will cover, which is slow to blend.
+    const cast = this.onSheet(shapes).flatMap((shape) => [
+      new Relief(shape).grown(lift * 0.4, lift),
+      new Relief(shape).grown(-4).reverse(),
+    ]);
     this.sheet.fill(cast, SHADOW, opacity);
   }
 
@@ -100,7 +104,7 @@ export class Pen {
       if (edge > 0) layer((relief) => relief.grown(edge + 0.6, 1.5), shade(side, 0.2));
       return layer((relief) => relief.shape, color);
     }
-    const graded = reliefs.length === 1 && reliefs[0].thickness > SMALLEST_GRADIENT;
+    const graded = round > 0 && reliefs.length === 1 && reliefs[0].thickness > SMALLEST_GRADIENT;
 
     if (lift > 0) layer((relief) => relief.grown(edge + lift * 0.35, lift), SHADOW, 0.24);
     if (edge > 0) layer((relief) => relief.grown(edge), shade(side, 0.4));
@@ -112,7 +116,9 @@ export class Pen {
             [0, lighten(color, 0.32)],
             [1, color],
           ])
-        : color
+        : round > 0
+          ? lighten(color, 0.08)
+          : color
     );
     if (gloss > 0) this.shine(reliefs, gloss);
   }

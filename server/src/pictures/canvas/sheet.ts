@@ -4,31 +4,32 @@ import { type Point } from './geometry';
 export const WIDTH = 800;
 export const HEIGHT = 600;
 
-/** Coordinates are written as whole quarters, which are quicker to print and to parse. */
-const PRECISION = 4;
+/** Coordinates are written as whole numbers, which are quicker to print and to parse. */
+const PRECISION = 8;
 
 const whole = (value: number): number => Math.round(value * PRECISION);
 
-const written = (point: Point): string => `${whole(point[0])} ${whole(point[1])}`;
+/** Two of these add up to an exact midpoint. */
+const half = (value: number): number => Math.round((value * PRECISION) / 2);
 
 const midway = (a: Point, b: Point): string =>
-  `${whole((a[0] + b[0]) / 2)} ${whole((a[1] + b[1]) / 2)}`;
+  `${half(a[0]) + half(b[0])} ${half(a[1]) + half(b[1])}`;
 
-/** Quadratic curves through the midpoints between control points. */
+/**
+ * Quadratic curves through the midpoints between control points. T mirrors the last control point,
+ * which gives the next, so only the first is written.
+ */
 function pathOf(curve: Curve, closed: boolean): string {
   const [first, second] = curve;
   const last = curve[curve.length - 1];
-  if (curve.length < 3) return `M${written(first)}L${written(last)}`;
-  let path = closed
-    ? `M${midway(last, first)}Q${written(first)} ${midway(first, second)}`
-    : `M${written(first)}Q`;
-  for (let i = 1; i < curve.length - 1; i++) {
-    path +=
-      closed || i < curve.length - 2
-        ? ` ${written(curve[i])} ${midway(curve[i], curve[i + 1])}`
-        : ` ${written(curve[i])} ${written(last)}`;
-  }
-  return closed ? `${path} ${written(last)} ${midway(last, first)}Z` : path;
+  if (curve.length < 3) return `M${midway(first, first)}L${midway(last, last)}`;
+  const stops: string[] = [];
+  for (let i = closed ? 0 : 1; i < curve.length - (closed ? 1 : 2); i++)
+    stops.push(midway(curve[i], curve[i + 1]));
+  const end = midway(last, closed ? first : last);
+  const [start, control] = closed ? [end, first] : [midway(first, first), second];
+  stops.push(end);
+  return `M${start}Q${midway(control, control)} ${stops.join('T')}${closed ? 'Z' : ''}`;
 }
 
 const translucent = (name: string, opacity: number): string =>

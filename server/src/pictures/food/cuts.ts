@@ -1,5 +1,6 @@
 import { lighten, mix, shade } from '../canvas/color';
 import {
+  along,
   arc,
   around,
   blob,
@@ -15,6 +16,7 @@ import {
   spine,
   tapered,
   times,
+  towards,
 } from '../canvas/geometry';
 import { cluster, crustOf, dress, morsel, piece, resized, skinOf } from './piece';
 
@@ -26,12 +28,16 @@ export const chunk = piece(38, 44, (pen, food) => {
     polar(angle + random.about(0.3), random.between(42, 54), random.between(36, 46))
   );
   morsel(pen, food, rounded(tips, 7), [30, 26], { round: 0.62 });
-  if (food.skin)
-    pen.solid(ribbon([tips[0], ...scaled(tips.slice(0, 2), 0.97), tips[1]], 4.5), food.skin, {
-      lift: 0,
-      gloss: 0,
-      round: 0,
-    });
+  if (!food.skin) return;
+  const [a, b] = scaled(tips, 0.92);
+  pen.solid(
+    ribbon(
+      along(7, (t) => towards(a, b, t)),
+      tapered(7, 0.35)
+    ),
+    food.skin,
+    { lift: 0, gloss: 0, round: 0, edge: 1 }
+  );
 });
 
 export const cube = piece(36, 42, (pen, food) => {

@@ -1,20 +1,23 @@
 import { lighten, mix, shade } from '../canvas/color';
 import {
   blob,
+  mirrored,
   move,
   oval,
   points,
   ribbon,
-  scalloped,
   spine,
   tapered,
   times,
 } from '../canvas/geometry';
 import { cluster, piece } from './piece';
+const TOOTHED_LEAF = mirrored(points(-2, -2, 3, -11, 13, -17, 19, -13, 15, -6, 24, -8, 30, -2));
+
+/** Of parsley or coriander. */
 export const sprig = piece(22, 28, (pen, food) => {
   const { random } = pen;
   const leaves = times(random.pick([1, 2, 3]), (i) =>
-    move(move(scalloped(10, 4, 3.4), 11, 0), 0, 0, i * 1.9, random.between(0.85, 1.2))
+    move(TOOTHED_LEAF, 0, 0, i * 1.9, random.between(0.85, 1.2))
   );
   pen.solid(leaves, random.pick([food.color, lighten(food.color, 0.2)]), {
     round: 0.7,

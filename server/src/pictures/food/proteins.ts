@@ -67,29 +67,38 @@ export const meatSlice = piece(38, 62, (pen, food) => {
   fibres(pen.at(0, 6), food, 30, 5, 2);
 });
 
-export const pulled = piece(31, 52, (pen, food) => {
+export const pulled = piece(38, 58, (pen, food) => {
   const { random } = pen;
-  for (const y of [-9, 9]) {
-    const line = move(
-      spine(random.between(36, 56), random.about(14), random.about(4), 7),
-      random.about(12),
-      y,
-      random.about(0.25)
-    );
-    const color = random.pick([
-      food.color,
-      food.color,
-      lighten(food.color, 0.18),
-      shade(food.color, 0.14),
+  const color = random.pick([food.color, lighten(food.color, 0.2), shade(food.color, 0.16)]);
+  // Frayed at both ends, along the grain.
+  const fray = (side: number): Curve =>
+    times(7, (i) => [
+      side * (i % 2 ? random.between(14, 30) : random.between(50, 78)),
+      side * (i * 7 - 21),
     ]);
-    pen.solid(roughen(random, ribbon(line, tapered(10.5, 0.5)), 2.4), color, {
-      round: 0.8,
-      gloss: 0.3,
-      lift: 3,
-      edge: 1.1,
-    });
-    pen.line(line.slice(1, -1), shade(color, 0.3), 1.4, 0.6);
-  }
+  const shape: Curve = [
+    ...fray(1),
+    [0, random.between(18, 30)],
+    ...fray(-1),
+    [0, -random.between(18, 30)],
+  ];
+  morsel(pen, { ...food, color, browned: food.browned && random.chance(0.4) }, shape, [36, 16], {
+    round: 0.7,
+    gloss: 0,
+    lift: 4,
+  });
+  pen.fill(
+    along(3, (t) =>
+      move(
+        ribbon(spine(random.between(26, 44), random.about(6), 0, 4), tapered(2.6)),
+        random.about(10),
+        t * 26 - 15
+      )
+    ),
+    lighten(color, 0.45),
+    0.8
+  );
+  fibres(pen.at(0, 3), food, 44, 8, 2);
 });
 
 export const cutlet = piece(76, 105, (pen, food) => {

@@ -18,7 +18,7 @@ import { pieceOf } from '../food/pieceOf';
 import { circle, edgeOf, grow, onEdge, shrink, somewhereIn, type Area } from '../scene/area';
 import { drawLabel } from '../scene/containers';
 import { grainBed } from '../scene/grains';
-import { colorOf, droplets, heap, pool, puddles, strew } from '../scene/heap';
+import { droplets, heap, pool, puddles, strew } from '../scene/heap';
 import { sprinkle } from '../scene/toppings';
 import { speckle } from './mixture';
 
@@ -28,14 +28,15 @@ export type DrawForm = (pen: Pen, area: Area, dish: Dish) => void;
 
 const OIL = '#e9ac25';
 
-/** Large enough to read on a small card, and smaller for foods that come in many kinds. */
-const scaleFor = (foods: Food[]): number => (foods.length > 3 ? 1.12 : 1.25);
+/** Small pieces are drawn larger than life, so that they read on a card. */
+const scaleFor = (foods: Food[]): number =>
+  pieceOf(foods[0]).radius < 33 ? 1.36 : foods.length > 3 ? 1.15 : 1.25;
 
 function pile(pen: Pen, area: Area, dish: Dish, coating: number): void {
   if (dish.solids.length === 0) return smooth(pen, area, dish);
   const foods = sauced(dish, coating);
-  const depths = shade(colorOf(foods), 0.42);
-  if (dish.saucy && coating > 0.3) pool(pen, area, dish.sauce);
+  const depths = shade(foods[0].color, brightness(foods[0].color) > 0.75 ? 0.26 : 0.4);
+  if (dish.saucy && coating > 0.3) pen.fill(edgeOf(area, 2), dish.sauce);
   heap(
     pen,
     grow(area, -3),
@@ -211,7 +212,7 @@ export const noodles: DrawForm = (pen, area, dish) => {
     );
     pen.strands(laps, shade(base.color, 0.08), width);
   }
-  strew(pen, grow(area, -6), [base], 0.95, 1.3);
+  strew(pen, grow(area, -26), [base], 1.05, 1.25);
   strew(pen, grow(area, -16), toppings, coverFor(others, dish) * 0.5, 1.1);
   times(3, () => {
     const twirl = pen.at(...somewhereIn(random, shrink(area, 0.45)), random.angle());

@@ -1,20 +1,10 @@
 import { brightness, enrich, lighten, mix, shade, vividness, WHITE } from '../canvas/color';
-import {
-  blob,
-  move,
-  ribbon,
-  roughen,
-  scaled,
-  spine,
-  tapered,
-  times,
-  type Curve,
-} from '../canvas/geometry';
+import { around, blob, move, polar, roughen, scaled, times, type Curve } from '../canvas/geometry';
 import type { Finish, Pen } from '../canvas/pen';
 import { blendOf, GRAINS, gramsOf, isFine, sauced, type Dish } from '../food/dish';
 import { crustOf, type Food } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
-import { circle, edgeOf, shrink, somewhereIn, type Area } from '../scene/area';
+import { circle, edgeOf, grow, shrink, somewhereIn, type Area } from '../scene/area';
 import { grainBed } from '../scene/grains';
 import { pool, strew } from '../scene/heap';
 
@@ -45,7 +35,7 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
     inside,
     outside:
       dish.given && dish.cooked && !hasGravy(dish)
-        ? mix(toasted, dish.sauce, brightness(dish.given) < 0.42 ? 0.25 : 0.6)
+        ? mix(toasted, dish.sauce, brightness(dish.given) < 0.42 ? 0.12 : 0.6)
         : toasted,
     flecks: [...dish.solids, ...dish.garnishes]
       .filter((food) => within.includes(food) && food.shape !== 'mince' && standsOut(food))
@@ -104,19 +94,18 @@ export function moulded(
   const { outside, glaze } = mixture;
   pen.solid(shape, outside, { round: 0.36, lift: 8, edge: 1.8, ...finish, gloss: 0 });
   if (mixture.browned) toast(pen, top, outside);
-  speckle(pen, top, lighten(outside, 0.4), 22, 7, 0.55);
-  fleck(pen, top, mixture.flecks, 10, 8);
-  if (glaze) {
-    const spill = blob(pen.random, top.rx * 1.02, top.ry * 0.95, 0.24, 15);
-    pen.fill(spill, glaze, 0.42);
-    pen.fill(move(scaled(spill, 0.72, -0.55), 4, 8), glaze, 0.6);
-    pen.fill(
-      move(ribbon(spine(top.rx * 0.3, -9), tapered(4)), -top.rx * 0.2, -top.ry * 0.35, -0.4),
-      WHITE,
-      0.55
-    );
-  }
-  pen.gloss(shape, glaze ? 0.55 : 0.25);
+  speckle(pen, grow(top, 8), lighten(outside, 0.4), 26, 8, 0.5);
+  speckle(pen, grow(top, 8), shade(outside, 0.3), 22, 7, 0.5);
+  fleck(pen, top, mixture.flecks, 10, 9);
+  if (!glaze) return pen.gloss(shape, 0.16);
+  // The sauce lies over the top and runs off in tongues.
+  const tongues = around(18, (angle, i) => {
+    const out = i % 3 ? pen.random.between(0.75, 0.95) : pen.random.between(1.25, 1.5);
+    return polar(angle, Math.min(top.rx * out, top.rx + 30), top.ry * out);
+  });
+  pen.fill(shape, glaze, 0.16);
+  pen.fill(tongues, lighten(glaze, 0.12), 0.42);
+  speckle(pen.at(-top.rx * 0.25, -top.ry * 0.35), shrink(top, 0.5), WHITE, 5, 6.5, 0.6);
 }
 
 /** Baking paper, which is dark under pale food so that the food stands out. */

@@ -50,14 +50,14 @@ const formed =
     bed(pen, area, dish, sides, mixture.outside, mixture.glaze !== null);
     const room = sides.length > 0 ? { ...area, rx: area.rx * 0.88, ry: area.ry * 0.88 } : area;
     packed(pen, room, size, (one) =>
-      moulded(one, blob(pen.random, 96, 91, roughness, 26), ROUND_TOP, mixture, { round })
+      moulded(one, blob(pen.random, 97, 92, roughness, 36), ROUND_TOP, mixture, { round })
     );
     sprinkle(pen, area, dish.garnishes, 0.7);
   };
 
-export const patties = formed('medium', 0.34, 0.045);
+export const patties = formed('medium', 0.38, 0.035);
 
-export const balls = formed('small', 0.6, 0.06);
+export const balls = formed('small', 0.6, 0.04);
 
 export const fillets: DrawForm = (pen, area, dish) => {
   const main =

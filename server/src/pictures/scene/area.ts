@@ -48,10 +48,9 @@ export const edgeOf = (area: Area, by = 0, count = 64): Curve =>
   around(count, (angle) => onEdge(grow(area, by), angle));
 
 export function somewhereIn(random: Random, area: Area): Point {
-  for (;;) {
-    const point: Point = [random.about(area.rx), random.about(area.ry)];
-    if (reach(area, point) <= 1) return point;
-  }
+  const [x, y] = onEdge(area, random.angle());
+  const out = Math.sqrt(random.between(0, 1));
+  return [x * out, y * out];
 }
 
 /** Points about `spacing` apart that cover the area without looking like a grid. */

@@ -1,4 +1,4 @@
-import { lighten, shade } from '../canvas/color';
+import { lighten, shade, stain } from '../canvas/color';
 import { corners, move, roughen } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
 import type { Food } from '../food/piece';
@@ -34,6 +34,7 @@ export function looseGrains(pen: Pen, area: Area, { shape, color }: Grain): void
 export function grainBed(pen: Pen, area: Area, grain: Grain): void {
   const mound = roughen(pen.random, edgeOf(area, -3, Math.round(area.rx / 4)), 5);
   pen.shadow(mound, 3);
-  pen.blush(mound, shade(grain.color, 0.03), shade(grain.color, 0.15));
+  const warm = stain(grain.color, '#f3d9a4', 0.3);
+  pen.blush(mound, shade(warm, 0.02), shade(warm, 0.11));
   looseGrains(pen, area, grain);
 }

@@ -36,7 +36,7 @@ interface Placed {
   radius: number;
 }
 
-const TRIES = 9;
+const TRIES = 8;
 
 /** Of a few places, the one farthest from its neighbours, and from its own kind above all. */
 function roomiest(random: Random, area: Area, food: Food, radius: number, placed: Placed[]): Point {
@@ -82,7 +82,10 @@ export function strew(pen: Pen, area: Area, foods: Food[], cover: number, scale 
     const piece = pieceOf(food);
     const radius = piece.radius * scale;
     const count = (sizeOf(area) * cover * share(food)) / total / (Math.PI * radius ** 2);
-    const within = grow(area, -radius * 0.8);
+    const within = grow(
+      area,
+      -Math.max(radius * 0.88, Math.min(piece.length * scale * 0.5, area.ry * 0.25))
+    );
     times(Math.max(1, count), () =>
       placed.push({ food, piece, radius, at: roomiest(random, within, food, radius, placed) })
     );

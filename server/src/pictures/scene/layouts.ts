@@ -29,7 +29,7 @@ export function packed(
     const [outer, inner, fraction] = {
       large: [4, 0, 0.45],
       medium: [6, 1, 0.36],
-      small: [9, 3, 0.27],
+      small: [9, 3, 0.285],
     }[size];
     const start = random.angle();
     radius = area.ry * fraction;

@@ -36,6 +36,7 @@ const band = (x: number, half: number, length: number): Curve =>
   move(slab(half, length, 0.1), x, 0);
 
 const CLOTH = 230;
+const COTTON = '#fffaf0';
 
 const WEAVES: ((pen: Pen, color: string) => void)[] = [
   function gingham(pen, color) {
@@ -56,14 +57,13 @@ const WEAVES: ((pen: Pen, color: string) => void)[] = [
     pen.fill(stripes, color, 0.85);
   },
   function linen(pen, color) {
-    pen.fill(slab(CLOTH, CLOTH, 5), color, 0.75);
+    pen.fill(slab(CLOTH, CLOTH, 5), mix(COTTON, color, 0.75));
     pen.outline(slab(CLOTH - 16, CLOTH - 16, 2), WHITE, 3, 0.6);
   },
   function ticking(pen, color) {
     pen.fill(
       times(6, (i) => band((i - 2.5) * 80, 19, CLOTH)),
-      color,
-      0.4
+      mix(COTTON, color, 0.4)
     );
   },
 ];
@@ -87,7 +87,7 @@ export function drawCloth(pen: Pen, { cloth }: Theme, side: number): void {
     random.pick([-1, 1]) * random.between(0.2, 0.6)
   );
   napkin.shadow(slab(CLOTH, CLOTH, 5), 4, 0.14);
-  napkin.fill(slab(CLOTH, CLOTH, 5), '#fffaf0');
+  napkin.fill(slab(CLOTH, CLOTH, 5), COTTON);
   random.pick(WEAVES)(napkin, cloth);
   napkin.line(points(-CLOTH, 60, 0, 70, CLOTH, 55), shade(cloth, 0.3), 10, 0.08);
 }
