@@ -1,6 +1,6 @@
 import { isHandsOn } from '../catalog/vocabulary';
 import type { CookedDish } from '../storage/dishes';
-import { isInDoubt } from './chilling';
+import { chillBy } from './chilling';
 import { runningIndexes, type Forecast } from './forecast';
 import type { CookSession, Dish } from './session';
 import { doneAt, keptDishes, takenCount } from './steps';
@@ -18,8 +18,9 @@ export const isCooked = (session: CookSession, now: number): boolean =>
   takenCount(session) === session.plan.length &&
   keptDishes(session).every(({ recipe }) => (doneAt(session, recipe.id) ?? Infinity) <= now);
 
+/** Their time to chill passed unconfirmed, so only the cook knows whether they are safe. */
 export const dishesInDoubt = (session: CookSession, now: number): Dish[] =>
-  session.dishes.filter((dish) => isInDoubt(session, dish, now));
+  session.dishes.filter((dish) => now >= (chillBy(session, dish) ?? Infinity));
 
 export const canFinish = (session: CookSession, now: number): boolean =>
   session.state !== 'finished' &&

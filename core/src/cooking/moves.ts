@@ -123,7 +123,7 @@ export function dropDish(session: CookSession, recipeId: string, now: number): C
     if (slot.recipeId !== recipeId) return [slot];
     const span = realSpan(slot, steps[index]);
     if (!span) return [];
-    const rings = isHeating(steps[index]) && slot.timer?.dismissed === false;
+    const rings = isHeating(steps[index], steps) && slot.timer?.dismissed === false;
     return [
       {
         ...slot,

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import type { Step } from '../catalog/schema';
+import { isKit, type Step } from '../catalog/schema';
 import { isHandsOn } from '../catalog/vocabulary';
 import { stepKey } from '../planner/steps';
 import type { StepRef } from '../planner/types';
@@ -12,6 +12,9 @@ import { placeOf, timeOfDay } from './words';
 
 /** A chill timer rings this long before its end, while the dish can still be put away in time. */
 const CHILL_WARNING_MS = 10 * MINUTE_MS;
+
+/** A kit is raw and has no need to cool, so it is called for sooner. */
+const KIT_WARNING_MS = 20 * MINUTE_MS;
 
 const REPEAT_MS = 30_000;
 const MAX_RINGS = 10;
@@ -48,10 +51,10 @@ function firstAction(session: CookSession, steps: Step[], index: number, followe
   if (step.kind === 'microwave') return 'Take it out of the microwave. Mind the steam.';
   if (step.kind === 'oven') return ovenAction(session, steps, index);
   if (isHandsOn(step.kind)) return 'Time is up. Check whether it is done.';
-  if (!vessel) return follower ? 'It has stood long enough.' : 'It is done.';
-  return follower && isHeating(follower) && hobVesselOf(follower) === vessel
+  if (!isHeating(step, steps)) return follower ? 'It has stood long enough.' : 'It is done.';
+  return follower && isHeating(follower, steps) && hobVesselOf(follower) === vessel
     ? `Check the ${vessel}, and turn the heat down if it has to wait.`
-    : `Check it and take the ${vessel} off the heat.`;
+    : `Check the ${vessel}, and turn off the heat if it is on.`;
 }
 
 function actionOf(session: CookSession, steps: Step[], index: number): string {
@@ -91,9 +94,10 @@ function stepTimers(session: CookSession): Timer[] {
 }
 
 export function chillTimerOf(session: CookSession, dish: Dish): Timer | null {
-  const { id, title, chillWithinMin } = dish.recipe;
+  const { id, title } = dish.recipe;
   const endsAt = chillBy(session, dish);
-  if (endsAt === null) return null;
+  const startsAt = doneAt(session, id);
+  if (endsAt === null || startsAt === null) return null;
   return {
     id: `chill ${id}`,
     recipeId: id,
@@ -101,9 +105,12 @@ export function chillTimerOf(session: CookSession, dish: Dish): Timer | null {
     step: null,
     place: 'To chill',
     task: coolingAdvice(dish.recipe),
-    startsAt: endsAt - chillWithinMin * MINUTE_MS,
+    startsAt,
     endsAt,
-    ringsAt: endsAt - CHILL_WARNING_MS,
+    ringsAt: Math.min(
+      endsAt - CHILL_WARNING_MS,
+      isKit(dish.recipe) ? startsAt + KIT_WARNING_MS : Infinity
+    ),
     action: `Put it in the fridge or freezer now. It must be in by ${timeOfDay(endsAt)}.`,
   };
 }

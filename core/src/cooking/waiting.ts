@@ -2,6 +2,7 @@ import type { Blocker } from './blockers';
 import { longestBlocker, runningIndexes, type Forecast, type Wait } from './forecast';
 import { hobVesselOf, isPreheating } from './heat';
 import type { CookSession } from './session';
+import { rawFoodOut } from './standing';
 import { dishOf } from './steps';
 import { countdown, listOf, toolName } from './words';
 
@@ -43,4 +44,12 @@ export function meanwhileText(session: CookSession, outlook: Forecast): string {
     isPreheating(outlook.steps[index]) ? 'the oven heating' : titleAt(session, index)
   );
   return running.length > 0 ? `Meanwhile: ${listOf([...new Set(running)])}` : '';
+}
+
+export function pauseText(session: CookSession, outlook: Forecast): string {
+  const raw = [...new Set(rawFoodOut(session, outlook).map((index) => titleAt(session, index)))];
+  const timers = 'Whatever is on the heat goes on cooking, so timers still run and ring.';
+  return raw.length > 0
+    ? `${timers} Put the raw food for ${listOf(raw)} in the fridge while you are away.`
+    : timers;
 }

@@ -1,6 +1,7 @@
 import { forecast } from '@meal-prep/core/cooking/forecast';
 import { pause, resume } from '@meal-prep/core/cooking/moves';
 import type { CookSession } from '@meal-prep/core/cooking/session';
+import { pauseText } from '@meal-prep/core/cooking/waiting';
 import { timeOfDay } from '@meal-prep/core/cooking/words';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -55,11 +56,7 @@ function CookMode({ session }: { session: CookSession }): ReactElement {
       <Progress session={session} />
       <TimerPanel session={session} now={now} />
       {paused ? (
-        <EmptyState
-          icon="pause-circle"
-          title="Paused"
-          detail="Whatever is on the heat goes on cooking, so timers still run and ring."
-        />
+        <EmptyState icon="pause-circle" title="Paused" detail={pauseText(session, outlook)} />
       ) : (
         <PageTurn page={currentIndex}>
           <StepPage session={session} outlook={outlook} />

@@ -9,14 +9,19 @@ const LOOKS: Record<Note['topic'], { icon: IconName; color: keyof typeof colors 
   wash: { icon: 'droplet', color: 'soon' },
   'no-wash': { icon: 'check', color: 'ok' },
   fridge: { icon: 'fridge', color: 'soon' },
+  unsafe: { icon: 'alert-triangle', color: 'expired' },
   cool: { icon: 'snowflake', color: 'ink' },
 };
 
 export function Notes({ notes }: { notes: Note[] }): ReactElement[] {
   return notes.map(({ topic, text }) => {
     const { icon, color } = LOOKS[topic];
+    const urgent = color === 'soon' || color === 'expired';
     return (
-      <View key={text} style={[styles.note, color === 'soon' && styles.urgent]}>
+      <View
+        key={text}
+        style={[styles.note, urgent && [styles.urgent, { borderColor: colors[color] }]]}
+      >
         <Icon name={icon} size={22} color={color} />
         <Text variant="large" color={color} style={styles.text}>
           {text}
@@ -31,7 +36,6 @@ const styles = StyleSheet.create({
   urgent: {
     ...outlined,
     borderWidth: 2,
-    borderColor: colors.soon,
     borderRadius: corners.md,
     paddingHorizontal: 12,
     paddingVertical: space.sm,
