@@ -132,8 +132,14 @@ test('going back keeps the filters and the scroll position', async () => {
   await page.mouse.wheel(0, 4000);
   await eventually(async () => expect(await cardTitles(page)).not.toContain(top[0]));
   const card = button(page, (await cardTitles(page))[4]).first();
-  await card.scrollIntoViewIfNeeded();
-  const before = await card.boundingBox();
+  // Rows settle as they are measured, so the card's place is taken once it has stopped moving.
+  let before;
+  await eventually(async () => {
+    await card.tap({ trial: true });
+    before = await card.boundingBox();
+    await page.waitForTimeout(500);
+    expect(await card.boundingBox()).toEqual(before);
+  });
   await card.tap();
   await button(page, 'Back').tap();
   await eventually(async () => expect(await card.boundingBox()).toEqual(before));
