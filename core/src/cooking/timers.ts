@@ -5,9 +5,9 @@ import { stepKey } from '../planner/steps';
 import type { StepRef } from '../planner/types';
 import type { Notice } from '../storage/reminders';
 import { chillBy, coolingAdvice } from './chilling';
-import { hobVesselOf, isHeating, isPreheating } from './heat';
+import { hobVesselOf, isHeating, isPreheating, isResting } from './heat';
 import { MINUTE_MS, type CookSession, type Dish, type Span } from './session';
-import { dishOf, doneAt, followerIndex, stepsOf, takenCount } from './steps';
+import { dishOf, doneAt, followerIndex, stepsOf } from './steps';
 import { placeOf, timeOfDay } from './words';
 
 /** A chill timer rings this long before its end, while the dish can still be put away in time. */
@@ -15,6 +15,8 @@ const CHILL_WARNING_MS = 10 * MINUTE_MS;
 
 /** A kit is raw and has no need to cool, so it is called for sooner. */
 const KIT_WARNING_MS = 20 * MINUTE_MS;
+
+const SHORT_STAND_MIN = 5;
 
 const REPEAT_MS = 30_000;
 const MAX_RINGS = 10;
@@ -34,6 +36,10 @@ export interface Timer extends Span {
   ringsAt: number;
   /** What to do when it rings. */
   action: string;
+  /** The step that must follow it, and by when. */
+  sequel: { text: string; dueAt: number } | null;
+  /** False when nothing comes to harm by waiting, as with a hot oven or a soak. */
+  urgent: boolean;
 }
 
 function ovenAction(session: CookSession, steps: Step[], index: number): string {
@@ -65,11 +71,16 @@ function actionOf(session: CookSession, steps: Step[], index: number): string {
   const follower = followerIndex(steps, index);
   const action = firstAction(session, steps, index, steps[follower]);
   if (isHandsOn(step.kind)) return action;
-  if (doneAt(session, recipe.id) === session.plan[index].timer?.endsAt)
-    return `${action} ${coolingAdvice(recipe)}`;
-  const isDue =
-    follower !== -1 && (step.maxStandMin !== undefined || follower === takenCount(session));
-  return isDue ? `${action} Next: ${steps[follower].text}` : action;
+  const endsDish = doneAt(session, recipe.id) === session.plan[index].timer?.endsAt;
+  return endsDish ? `${action} ${coolingAdvice(recipe)}` : action;
+}
+
+/** The step that this one's food is waiting for, if it must not wait long. */
+function sequelOf(steps: Step[], index: number, endsAt: number): Timer['sequel'] {
+  const { maxStandMin = Infinity } = steps[index];
+  const follower = steps[followerIndex(steps, index)];
+  if (!follower || maxStandMin > SHORT_STAND_MIN || isPreheating(steps[index])) return null;
+  return { text: follower.text, dueAt: endsAt + maxStandMin * MINUTE_MS };
 }
 
 function stepTimers(session: CookSession): Timer[] {
@@ -78,6 +89,8 @@ function stepTimers(session: CookSession): Timer[] {
     if (!timer || timer.dismissed) return [];
     const step = { recipeId, stepOrder };
     const { startsAt, endsAt } = timer;
+    const sequel = isHandsOn(steps[index].kind) ? null : sequelOf(steps, index, endsAt);
+    const canWait = isPreheating(steps[index]) || isResting(steps[index], steps);
     return {
       id: stepKey(step),
       recipeId,
@@ -89,6 +102,8 @@ function stepTimers(session: CookSession): Timer[] {
       endsAt,
       ringsAt: endsAt,
       action: actionOf(session, steps, index),
+      sequel,
+      urgent: sequel !== null || !canWait || dishOf(session, recipeId).status === 'dropped',
     };
   });
 }
@@ -112,6 +127,8 @@ export function chillTimerOf(session: CookSession, dish: Dish): Timer | null {
       isKit(dish.recipe) ? startsAt + KIT_WARNING_MS : Infinity
     ),
     action: `Put it in the fridge or freezer now. It must be in by ${timeOfDay(endsAt)}.`,
+    sequel: null,
+    urgent: true,
   };
 }
 
@@ -131,26 +148,38 @@ export const timersShowing = (session: CookSession, now: number): Timer[] =>
 
 export const isRinging = ({ ringsAt }: Timer, now: number): boolean => now >= ringsAt;
 
-/** Once a chill timer has ended, it is too late to advise putting the dish away. */
-export const ringingText = ({ step, endsAt, action }: Timer, now: number): string =>
-  step || now < endsAt
-    ? action
-    : `Was it in the fridge or freezer by ${timeOfDay(endsAt)}? If not, throw it away.`;
+/** It has rung, and calls for the cook. */
+export const isAlarm = (timer: Timer, now: number): boolean =>
+  timer.urgent && isRinging(timer, now);
 
-/** Whether it sounds after `from` and up to `to`. A step's timer nags for a while, until it is dismissed. */
-export function ringsBetween({ step, ringsAt }: Timer, from: number, to: number): boolean {
+/** What to do now. Once a chill timer has ended, it is too late to advise putting the dish away. */
+export function ringingText({ step, endsAt, action, sequel }: Timer, now: number): string {
+  if (!step && now >= endsAt)
+    return `Was it in the fridge or freezer by ${timeOfDay(endsAt)}? If not, throw it away.`;
+  return sequel && now >= sequel.dueAt ? `${action} Now: ${sequel.text}` : action;
+}
+
+/** Whether it sounds after `from` and up to `to`. An urgent step nags for a while, until it is dismissed. */
+export function ringsBetween({ step, ringsAt, urgent }: Timer, from: number, to: number): boolean {
   const ringsBy = (time: number): number =>
-    clamp(Math.floor((time - ringsAt) / REPEAT_MS) + 1, 0, step ? MAX_RINGS : 1);
+    clamp(Math.floor((time - ringsAt) / REPEAT_MS) + 1, 0, step && urgent ? MAX_RINGS : 1);
   return ringsBy(to) > ringsBy(from);
 }
 
 /** The nearest notifications that are still to come. */
 export function timerNotices(session: CookSession, now: number): Notice[] {
-  const notices = timersOf(session).flatMap(({ id, title, step, ringsAt, endsAt, action }) => {
-    const notice = { subjectId: id, at: ringsAt, title, body: action };
-    const lastCall = `It had to be chilled by ${timeOfDay(endsAt)}. If it stands out past that, throw it away.`;
-    return step ? [notice] : [notice, { ...notice, at: endsAt, body: lastCall }];
-  });
+  const notices = timersOf(session).flatMap(
+    ({ id, title, step, ringsAt, endsAt, action, sequel }) => {
+      const notice = {
+        subjectId: id,
+        at: ringsAt,
+        title,
+        body: sequel ? `${action} Next: ${sequel.text}` : action,
+      };
+      const lastCall = `It had to be chilled by ${timeOfDay(endsAt)}. If it stands out past that, throw it away.`;
+      return step ? [notice] : [notice, { ...notice, at: endsAt, body: lastCall }];
+    }
+  );
   return notices
     .filter(({ at }) => at > now)
     .sort((a, b) => a.at - b.at)

@@ -4,7 +4,7 @@ import { hobVesselOf, isPreheating } from './heat';
 import type { CookSession } from './session';
 import { rawFoodOut } from './standing';
 import { dishOf } from './steps';
-import { countdown, listOf, toolName } from './words';
+import { countdown, listOf, placeOf, toolName } from './words';
 
 const titleAt = (session: CookSession, index: number): string =>
   dishOf(session, session.plan[index].recipeId).recipe.title;
@@ -40,10 +40,17 @@ export function earlyWarning(session: CookSession, outlook: Forecast, blockers: 
 
 /** What is running while the cook's hands are busy. Empty if nothing is. */
 export function meanwhileText(session: CookSession, outlook: Forecast): string {
-  const running = runningIndexes(session, outlook).map((index) =>
-    isPreheating(outlook.steps[index]) ? 'the oven heating' : titleAt(session, index)
-  );
-  return running.length > 0 ? `Meanwhile: ${listOf([...new Set(running)])}` : '';
+  const running = runningIndexes(session, outlook);
+  if (running.length === 0) return '';
+  if (running.length === 1) {
+    const [index] = running;
+    return isPreheating(outlook.steps[index])
+      ? 'Meanwhile the oven heats'
+      : `Meanwhile: ${titleAt(session, index)}`;
+  }
+  // Their timers name the dishes, and the step needs the room.
+  const places = running.map((index) => placeOf(outlook.steps[index]).toLowerCase());
+  return `Meanwhile: ${places.join(', ')}`;
 }
 
 export function pauseText(session: CookSession, outlook: Forecast): string {

@@ -39,7 +39,7 @@ export function countdown(msLeft: number): string {
 /** Where a step's food is while its timer runs. */
 export function placeOf(step: Step): string {
   if (step.kind === 'microwave' || step.kind === 'oven') return capitalize(step.kind);
-  return capitalize(hobVesselOf(step) ?? (step.kind === 'wait' ? 'standing' : 'timer'));
+  return capitalize(hobVesselOf(step) ?? (step.kind === 'wait' ? 'resting' : 'timer'));
 }
 
 /** The appliance and tools of a step, as the cook would name them. */

@@ -1,7 +1,7 @@
 import { canFinish, isCooked } from '@meal-prep/core/cooking/finish';
 import type { CookSession } from '@meal-prep/core/cooking/session';
 import { keptDishes, washingOf } from '@meal-prep/core/cooking/steps';
-import { isRinging, timersShowing } from '@meal-prep/core/cooking/timers';
+import { isAlarm, timersShowing } from '@meal-prep/core/cooking/timers';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Alarm } from '@/components/cook/Alarm';
@@ -31,7 +31,7 @@ function Finish({ session }: { session: CookSession }): ReactElement {
   return (
     <Screen title="Cool, pack and store" pushed scrolls footer={footer}>
       {timersShowing(session, now)
-        .filter((timer) => timer.step && isRinging(timer, now))
+        .filter((timer) => timer.step && isAlarm(timer, now))
         .map((timer) => (
           <Alarm key={timer.id} timer={timer} now={now} rawHands={false} />
         ))}

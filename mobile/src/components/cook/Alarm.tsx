@@ -1,7 +1,6 @@
 import { ringingText, type Timer } from '@meal-prep/core/cooking/timers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/theme';
 import { TimerActions } from './TimerActions';
@@ -17,27 +16,30 @@ interface Props {
 export function Alarm({ timer, now, rawHands }: Props): ReactElement {
   return (
     <View role="alert" aria-label={timer.title} style={styles.alarm}>
-      <View style={styles.title}>
-        <Icon name="bell" color="surface" />
-        <Text variant="heading" color="surface" style={styles.fill}>
+      <View style={styles.words}>
+        <Text variant="label" color="surface">
           {timer.title}
         </Text>
+        <Text variant="large" color="surface">
+          {`${rawHands ? 'Wash your hands. ' : ''}${ringingText(timer, now)}`}
+        </Text>
       </View>
-      <Text variant="large" color="surface">
-        {`${rawHands ? 'Wash your hands first. ' : ''}${ringingText(timer, now)}`}
-      </Text>
-      <TimerActions timer={timer} now={now} />
+      <TimerActions timer={timer} now={now} style={styles.actions} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   alarm: {
-    gap: space.xs,
-    padding: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    paddingLeft: 12,
     borderRadius: corners.card,
     backgroundColor: colors.expired,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  fill: { flex: 1 },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 160 },
+  actions: { flexGrow: 1, flexBasis: 92, gap: space.xs },
 });

@@ -52,24 +52,6 @@ export function Overview({
   };
   return (
     <Sheet title="All steps" onClose={onClose}>
-      <Group title="Dishes">
-        {keptDishes(session).map((dish) => {
-          const { id, title } = dish.recipe;
-          const done = (doneAt(session, id) ?? Infinity) <= outlook.now;
-          return (
-            <GroupRow key={id} title={title} detail={done ? 'Done' : undefined}>
-              <ColorDot color={dishColor(session.dishes, id)} />
-              <Button
-                variant="danger"
-                size="small"
-                title="Drop"
-                label={`Drop ${title}`}
-                onPress={closeThen(() => askToDrop(dish))}
-              />
-            </GroupRow>
-          );
-        })}
-      </Group>
       {outlook.nextIndex < indexes.length && (
         <Group title="To come">
           {indexes.slice(outlook.nextIndex).map((index) => (
@@ -89,6 +71,24 @@ export function Overview({
           ))}
         </Group>
       )}
+      <Group title="Dishes">
+        {keptDishes(session).map((dish) => {
+          const { id, title } = dish.recipe;
+          const done = (doneAt(session, id) ?? Infinity) <= outlook.now;
+          return (
+            <GroupRow key={id} title={title} detail={done ? 'Done' : undefined}>
+              <ColorDot color={dishColor(session.dishes, id)} />
+              <Button
+                variant="danger"
+                size="small"
+                title="Drop"
+                label={`Drop ${title}`}
+                onPress={closeThen(() => askToDrop(dish))}
+              />
+            </GroupRow>
+          );
+        })}
+      </Group>
       <Button variant="danger" title="Discard session" onPress={closeThen(discardSession)} />
     </Sheet>
   );

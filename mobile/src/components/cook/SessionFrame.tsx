@@ -1,6 +1,6 @@
 import type { CookSession } from '@meal-prep/core/cooking/session';
 import { takenCount } from '@meal-prep/core/cooking/steps';
-import { isRinging, timersShowing, type Timer } from '@meal-prep/core/cooking/timers';
+import { isAlarm, timersShowing, type Timer } from '@meal-prep/core/cooking/timers';
 import { countdown, countOf, timeOfDay } from '@meal-prep/core/cooking/words';
 import { usePathname } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -23,11 +23,12 @@ function summaryOf(
   timers: Timer[],
   now: number
 ): [title: string, detail: string] {
-  const [first] = timers;
-  const others = timers.length > 1 ? ` and ${timers.length - 1} more` : '';
-  if (session.state === 'finished')
-    return [`Chill by ${timeOfDay(first.endsAt)}`, `${first.title}${others}`];
-  if (first) return [`${countdown(first.endsAt - now)} left`, `${first.title}${others}`];
+  const running = timers.filter(({ endsAt }) => endsAt > now);
+  const [first] = running;
+  const others = running.length > 1 ? ` (+${running.length - 1})` : '';
+  if (first && session.state === 'finished')
+    return [`Chill by ${timeOfDay(first.endsAt)}${others}`, first.title];
+  if (first) return [`${countdown(first.endsAt - now)} left${others}`, first.title];
   const left = session.plan.length - takenCount(session);
   return ['Cooking is paused', left > 0 ? `${countOf(left, 'step')} to go` : 'Ready to finish'];
 }
@@ -38,7 +39,7 @@ function SessionBar({ session }: { session: CookSession }): ReactElement | null 
   const finished = session.state === 'finished';
   if (finished && timers.length === 0) return null;
   const [title, detail] = summaryOf(session, timers, now);
-  const ringing = timers.find((timer) => isRinging(timer, now));
+  const ringing = timers.find((timer) => isAlarm(timer, now));
   return (
     <View role="region" aria-label="Cooking session" style={styles.column}>
       <View style={styles.bar}>

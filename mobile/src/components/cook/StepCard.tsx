@@ -12,6 +12,9 @@ import { Wrap } from '@/components/ui/Wrap';
 import { useSetting } from '@/hooks/useSetting';
 import { colors, corners, outlined, raised, space } from '@/theme';
 
+/** An instruction of up to this many characters has room to be larger. */
+const SHORT_TEXT = 90;
+
 interface Props {
   dish: Dish;
   step: Step;
@@ -57,7 +60,9 @@ export const StepCard = memo(function StepCard({
             </Text>
           </Wrap>
         )}
-        <Text variant="lead">{step.text}</Text>
+        <Text variant="lead" style={step.text.length <= SHORT_TEXT && styles.shortText}>
+          {step.text}
+        </Text>
         {step.amounts.length > 0 && (
           <View role="list" aria-label="Amounts">
             {step.amounts.map((amount, index) => (
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
   picture: { width: '44%', maxWidth: 240, aspectRatio: 4 / 3 },
   facts: { flex: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
   body: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 12 },
+  shortText: { fontSize: 32, lineHeight: 38 },
   meanwhile: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   amount: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { addMinute, dismissTimer } from '@meal-prep/core/cooking/moves';
 import { isRinging, type Timer } from '@meal-prep/core/cooking/timers';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Wrap } from '@/components/ui/Wrap';
 import { changeDish } from '@/stores/cooking';
@@ -25,13 +25,20 @@ function choicesFor(timer: Timer, now: number): [title: string, choose: () => vo
   ];
 }
 
-export function TimerActions({ timer, now }: { timer: Timer; now: number }): ReactElement {
+interface Props {
+  timer: Timer;
+  now: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TimerActions({ timer, now, style }: Props): ReactElement {
   return (
-    <Wrap>
+    <Wrap style={style}>
       {choicesFor(timer, now).map(([title, choose]) => (
         <Button
           key={title}
           variant="secondary"
+          size="small"
           title={title}
           onPress={choose}
           style={styles.choice}
@@ -41,4 +48,4 @@ export function TimerActions({ timer, now }: { timer: Timer; now: number }): Rea
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({ choice: { flexGrow: 1, minWidth: 76, maxWidth: '100%' } });

@@ -15,13 +15,16 @@ interface Props {
   onPress: () => void;
 }
 
+export const readingOf = ({ endsAt }: Timer, now: number): string =>
+  now < endsAt ? countdown(endsAt - now) : 'Ready';
+
 export function TimerChip({ timer, now, color, narrow, onPress }: Props): ReactElement {
   const { title, place, startsAt, endsAt } = timer;
-  const left = countdown(endsAt - now);
-  const share = Math.min(1, (endsAt - now) / (endsAt - startsAt));
+  const reading = readingOf(timer, now);
+  const share = now < endsAt ? Math.min(1, (endsAt - now) / (endsAt - startsAt)) : 0;
   return (
     <Touchable
-      aria-label={`${title}, ${place}, ${left} left`}
+      aria-label={`${title}, ${place}, ${reading}`}
       onPress={onPress}
       style={[styles.chip, { borderColor: color, flexBasis: narrow ? '30%' : '45%' }]}
     >
@@ -30,7 +33,7 @@ export function TimerChip({ timer, now, color, narrow, onPress }: Props): ReactE
       </Text>
       <View style={styles.reading}>
         <Text variant={narrow ? 'heading' : 'title'} style={styles.time}>
-          {left}
+          {reading}
         </Text>
         <Text variant="tiny" color="muted">
           {place}

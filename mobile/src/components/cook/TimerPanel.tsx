@@ -1,7 +1,6 @@
 import { hasRawHands } from '@meal-prep/core/cooking/advice';
 import type { CookSession } from '@meal-prep/core/cooking/session';
-import { isRinging, timersShowing } from '@meal-prep/core/cooking/timers';
-import { countdown } from '@meal-prep/core/cooking/words';
+import { isAlarm, timersShowing } from '@meal-prep/core/cooking/timers';
 import partition from 'lodash/partition';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -12,9 +11,9 @@ import { space } from '@/theme';
 import { Alarm } from './Alarm';
 import { dishColor } from './dishColor';
 import { TimerActions } from './TimerActions';
-import { TimerChip } from './TimerChip';
+import { readingOf, TimerChip } from './TimerChip';
 
-const MOST_OF_SCREEN = 0.42;
+const MOST_OF_SCREEN = 0.45;
 
 interface Props {
   session: CookSession;
@@ -25,9 +24,7 @@ interface Props {
 export function TimerPanel({ session, now }: Props): ReactElement | null {
   const { height, fontScale } = useWindowDimensions();
   const [openId, setOpenId] = useState<string>();
-  const [ringing, running] = partition(timersShowing(session, now), (timer) =>
-    isRinging(timer, now)
-  );
+  const [ringing, running] = partition(timersShowing(session, now), (timer) => isAlarm(timer, now));
   const open = running.find(({ id }) => id === openId);
   if (openId && !open) setOpenId(undefined);
   if (ringing.length + running.length === 0) return null;
@@ -57,7 +54,7 @@ export function TimerPanel({ session, now }: Props): ReactElement | null {
       ))}
       {open && (
         <Sheet title={open.title} onClose={() => setOpenId(undefined)}>
-          <Text variant="hero">{`${countdown(open.endsAt - now)} left`}</Text>
+          <Text variant="hero">{readingOf(open, now)}</Text>
           <Text variant="large">{open.task}</Text>
           <TimerActions timer={open} now={now} />
         </Sheet>
