@@ -138,5 +138,6 @@ export const SHAPES = [
   'strawberry',
   'ball',
   'knob',
+  'raisin',
 ] as const;
 export type Shape = (typeof SHAPES)[number];

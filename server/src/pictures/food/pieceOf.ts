@@ -287,6 +287,7 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     ...CHOPPED,
   },
   fruit: { usual: cuts.chunk, whole: wholes.fruit, slices: cuts.wedge, garnish: cuts.dice },
+  raisin: always(staples.raisins),
   berry: always(staples.berry),
   olive: always(staples.olives, {
     slices: herbs.ringlets,

@@ -8,7 +8,7 @@ const BROWNING =
   /\b(fry|fries|fried|brown|sear|roast|golden|grill|char|crisp|toast|caramel|blister)/i;
 
 /** The accent colour of these is a stalk, which is thrown away. */
-const STALKED: Shape[] = ['pepper', 'chilli', 'tomato', 'berry'];
+const STALKED: Shape[] = ['pepper', 'chilli', 'tomato'];
 const STAYS_PALE: Shape[] = [
   'leaf',
   'herb',

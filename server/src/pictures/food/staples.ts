@@ -27,7 +27,9 @@ const handful = (count: number, spacing: number, shape: Curve, gloss = 0.55): Pi
     const color = pen.random.pick([
       food.color,
       food.color,
-      lighten(food.color, 0.1),
+      food.shape === 'pea' || food.shape === 'berry'
+        ? (food.skin ?? food.color)
+        : lighten(food.color, 0.1),
       shade(food.color, 0.06),
     ]);
     pen.solid(
@@ -53,6 +55,12 @@ export const chickpeas = handful(
 );
 export const berry = handful(1, 36, oval(19));
 export const pips = handful(2, 36, points(-12, 0, -7, -8, 4, -6, 14, 0, 4, 6, -7, 8), 0.4);
+export const raisins = handful(
+  1,
+  34,
+  points(-17, -2, -12, -12, -2, -8, 9, -13, 18, -3, 11, 10, 2, 8, -10, 12),
+  0.25
+);
 export const olives = handful(1, 40, oval(23, 16), 0.65);
 export const nuts = handful(
   2,

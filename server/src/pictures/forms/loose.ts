@@ -138,9 +138,27 @@ function potted(
   else drawLabel(pen.at(0, 30, 0, 1.5), shade(color, 0.45));
 }
 
+/** Too stiff to lie flat. */
+function mash(pen: Pen, area: Area, dish: Dish, color: string): void {
+  const [main, ...others] = dish.solids;
+  heap(pen, grow(area, -4), [{ ...main, color }], shade(color, 0.2), 1.5);
+  strew(
+    pen,
+    shrink(area, 0.88),
+    others.filter((food) => food.cut !== 'mashed'),
+    coverFor(others, dish)
+  );
+  sprinkle(pen, area, dish.garnishes);
+}
+
 export const smooth: DrawForm = (pen, area, dish) => {
   const color = dish.given ?? enrich(dish.blend, 0.2);
   if (area.upright) return potted(pen, area, dish, color, []);
+  const wet = gramsOf(
+    dish.foods.filter((food) => food.shape === 'liquid' || food.shape === 'paste')
+  );
+  if (dish.solids[0]?.cut === 'mashed' && wet < gramsOf(dish.foods) * 0.25)
+    return mash(pen, area, dish, color);
   const groove = swirled(pen, area, color);
   const has = (test: (food: Food) => boolean): boolean => dish.foods.some(test);
   const creamy =

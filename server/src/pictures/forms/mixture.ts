@@ -16,6 +16,7 @@ export interface Mixture {
   flecks: Food[];
   browned: boolean;
   glaze: string | null;
+  crumbed: boolean;
 }
 
 export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
@@ -27,7 +28,12 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
       (isFine(food) || food === dish.solids[0] || !dish.solids.includes(food))
   );
   const inside = enrich(blendOf(bulk.length > 0 ? bulk : within), 0.15);
-  const toasted = dish.browned ? mix(inside, crustOf(inside), 0.3) : inside;
+  const floured = dish.foods.some((food) => food.id.includes('flour'));
+  const crumbs = dish.foods.find(
+    (food) =>
+      food.shape === 'crumb' && food.grams >= (floured ? 30 : 70) && brightness(food.color) < 0.93
+  );
+  const toasted = crumbs?.color ?? (dish.browned ? mix(inside, crustOf(inside), 0.3) : inside);
   const standsOut = (food: Food): boolean =>
     Math.abs(brightness(food.color) - brightness(inside)) > 0.14 ||
     vividness(food.color) > vividness(inside) + 0.15;
@@ -41,6 +47,7 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
       .filter((food) => within.includes(food) && food.shape !== 'mince' && standsOut(food))
       .slice(0, 3),
     browned: dish.browned,
+    crumbed: crumbs !== undefined,
     glaze: dish.cooked && (hasGravy(dish) || isGlazed(dish)) ? dish.sauce : null,
   };
 }
@@ -83,6 +90,12 @@ export function toast(pen: Pen, area: Area, color: string, strength = 0.7): void
   speckle(pen, shrink(area, 0.85), shade(crust, 0.3), 20, Math.min(area.rx, area.ry) * 0.15, 0.42);
 }
 
+export function crumbCoat(pen: Pen, area: Area, color: string): void {
+  pen.glow(0, 0, area.rx, area.ry, crustOf(color), 0.35);
+  speckle(pen, area, crustOf(color), 45, 4.5, 0.7);
+  speckle(pen, area, lighten(color, 0.55), 60, 5, 0.9);
+}
+
 /** One shaped portion of a mixture. `top` is the part of it that faces up. */
 export function moulded(
   pen: Pen,
@@ -93,6 +106,7 @@ export function moulded(
 ): void {
   const { outside, glaze } = mixture;
   pen.solid(shape, outside, { round: 0.36, lift: 8, edge: 1.8, ...finish, gloss: 0 });
+  if (mixture.crumbed) return crumbCoat(pen, grow(top, 14), outside);
   if (mixture.browned) toast(pen, top, outside);
   speckle(pen, grow(top, 8), lighten(outside, 0.4), 26, 8, 0.5);
   speckle(pen, grow(top, 8), shade(outside, 0.3), 22, 7, 0.5);

@@ -28,6 +28,7 @@ import { WOOD } from '../scene/utensils';
 import { pieces, type DrawForm } from './loose';
 import {
   bed,
+  crumbCoat,
   fleck,
   hasGravy,
   mixtureOf,
@@ -84,11 +85,16 @@ export const fillets: DrawForm = (pen, area, dish) => {
       : { ...area, ry: area.ry * 0.9 };
   const draw = (one: Pen, i: number): void => {
     const turned = one.at(0, 0, (i % 2) * Math.PI, 100 / portion.length);
-    portion.draw(turned, crumb ? { ...food, color: crumb.color, coat: null } : food);
-    if (!crumb) return;
-    const top = { rx: portion.length * 0.82, ry: portion.radius * 0.55, power: 2.6 };
-    speckle(turned, top, lighten(crumb.color, 0.45), 60, 3.2, 0.9);
-    speckle(turned, top, crustOf(crumb.color), 40, 2.8, 0.8);
+    portion.draw(
+      turned,
+      crumb ? { ...food, color: crumb.color, coat: null, browned: false, skin: crumb.color } : food
+    );
+    if (crumb)
+      crumbCoat(
+        turned,
+        { rx: portion.length * 0.85, ry: portion.radius * 0.6, power: 2.6 },
+        crumb.color
+      );
   };
   if (portion.radius / portion.length > 0.8 || main.shape === 'meat')
     packed(pen, sides.length > 0 ? room : area, 'large', (one, i) =>
