@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FOOD_WORDS } from '../../src/discover/search/foodWords';
+import { asksToAvoid } from '../../src/discover/search/query';
 import { search, searchIngredients } from '../../src/discover/search/search';
 import { createSearchIndex, indexingTasks } from '../../src/discover/search/searchIndex';
 import { ingredient, recipe, titles } from './support';
@@ -14,7 +15,7 @@ const RECIPES = [
   recipe('Ratatouille', ['aubergine', 'tomato']),
   recipe('Miso aubergine', ['aubergine']),
   recipe('Eggplant dip', ['aubergine']),
-  recipe('Tuna patties', ['tinned tuna', 'egg']),
+  recipe('Tuna patties', ['tinned tuna', 'egg', 'nori'], { tags: ['freezer-prep'] }),
   recipe("Shepherd's pie", ['beef', 'peas'], { tags: ['lunchbox'] }),
   recipe('Beef meatballs', ['beef', 'pearl barley']),
 ];
@@ -97,9 +98,20 @@ test('a dish stays among the results at every keystroke of its title', () => {
   }
 });
 
-test('a search that finds nothing names the parts that find something', () => {
-  expect(search(index, 'pumpkin zzz tuna').narrowerQueries).toEqual(['pumpkin', 'tuna']);
+test.each([
+  ['pumpkin zzz tuna', 'pumpkin'],
+  ['tuma bake', 'tuna bake'],
+  ['custard', null],
+])('"%s" finds nothing, and offers %j', (query, otherQuery) => {
+  expect(search(index, query)).toMatchObject({ recipes: [], otherQuery });
 });
+
+test.each(['egg free', 'egg-free', 'no egg', 'patties without egg'])(
+  '"%s" finds no dish with egg',
+  (query) => {
+    expect([find(query), asksToAvoid(query)]).toEqual([[], true]);
+  }
+);
 
 test('any text is a query, and finds no dish twice', () => {
   const text = fc.oneof(

@@ -57,6 +57,14 @@ function readPhrase(index: SearchIndex, words: string[]): [term: Term, length: n
   return undefined;
 }
 
+/** "Egg free" must not become freezer kits with egg, nor "no egg" egg noodles. */
+const isNegation = (words: string[], at: number): boolean =>
+  words[at] === 'free' ? at > 0 : ['no', 'without'].includes(words[at]) && at < words.length - 1;
+
+/** The user wants dishes without something, which is what Foods I avoid is for. */
+export const asksToAvoid = (query: string): boolean =>
+  wordsOf(query).some((_, at, words) => isNegation(words, at));
+
 export function readQuery(index: SearchIndex, query: string): Term[] {
   const words = wordsOf(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORDS);
   const terms: Term[] = [];
@@ -68,6 +76,7 @@ export function readQuery(index: SearchIndex, query: string): Term[] {
       beingTyped ? terms.length > 0 && filler.startsWith(word) : filler === word
     );
     if (phrase) terms.push(phrase[0]);
+    else if (isNegation(words, at)) terms.push(termOf(word, [word]));
     else if (!isFiller) terms.push(readWord(index, word));
     at += phrase?.[1] ?? 1;
   }

@@ -15,8 +15,8 @@ export interface SearchResult {
   recipes: Recipe[];
   /** The query as it was understood, if a typo was corrected. */
   correctedQuery: string | null;
-  /** Of a query that finds nothing, the parts that find something on their own. */
-  narrowerQueries: string[];
+  /** For a query that finds nothing: a guess at its spelling, or a part of it, that finds something. */
+  otherQuery: string | null;
 }
 
 const withAll = <T>(lists: Map<string, T[]>, stems: string[]): T[] =>
@@ -75,17 +75,30 @@ function ranked(recipes: Recipe[], scoresByTerm: Uint8Array[]): Recipe[] {
   return ([] as Recipe[]).concat(...byTotal.reverse());
 }
 
+const textOf = (terms: Term[]): string => terms.map(({ text }) => text).join(' ');
+
+const matching = (index: SearchIndex, terms: Term[]): Recipe[] =>
+  ranked(
+    index.recipes,
+    terms.map((term) => scoreTerm(index, term))
+  );
+
+function otherQueryFor(index: SearchIndex, terms: Term[]): string | null {
+  const guessed = terms.map(({ text }) =>
+    index.dictionary.has(text) ? text : (index.dictionary.guess(text) ?? text)
+  );
+  const candidates = [guessed.join(' '), ...terms.map(({ text }) => text)];
+  return candidates.find((query) => matching(index, readQuery(index, query)).length > 0) ?? null;
+}
+
 /** A query without words finds every recipe. */
 export function search(index: SearchIndex, query: string): SearchResult {
   const terms = readQuery(index, query);
-  const scoresByTerm = terms.map((term) => scoreTerm(index, term));
-  const recipes = ranked(index.recipes, scoresByTerm);
-  const textOf = (some: Term[]): string[] => some.map(({ text }) => text);
+  const recipes = matching(index, terms);
   return {
     recipes,
-    correctedQuery: terms.some((term) => term.corrected) ? textOf(terms).join(' ') : null,
-    narrowerQueries:
-      recipes.length > 0 ? [] : textOf(terms.filter((_, at) => scoresByTerm[at].some(Boolean))),
+    correctedQuery: terms.some((term) => term.corrected) ? textOf(terms) : null,
+    otherQuery: recipes.length > 0 ? null : otherQueryFor(index, terms),
   };
 }
 

@@ -2,7 +2,6 @@ import memoize from 'lodash/memoize';
 import type { Ingredient, Recipe } from '../../catalog/schema';
 import type { Tag } from '../../catalog/vocabulary';
 import { append } from '../rank';
-import { FOOD_WORDS } from './foodWords';
 import { createDictionary, type Dictionary } from './spelling';
 import { stemOf, wordsOf } from './words';
 
@@ -96,7 +95,6 @@ export function indexingTasks(
     recipe.ingredients.forEach((line) => index.foods.get(line.ingredientId)?.usedIn.push(position));
   }
   return [
-    ...FOOD_WORDS.map((word) => () => index.stemsOf(word)),
     ...[...ingredients].map((ingredient) => () => addFood(index, ingredient)),
     () => addForeignWords(index),
     ...recipes.map((recipe) => () => addRecipe(recipe)),

@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { FOOD_WORDS } from './foodWords';
 import { stemOf } from './words';
 
 /** Shorter foods are too alike to guess between: beef, beer, beet. */
@@ -8,11 +9,14 @@ const MIN_TWO_TYPOS_LENGTH = 8;
 /** Every word that the catalog uses, for finishing and correcting what is typed. */
 export interface Dictionary {
   add(word: string): void;
+  /** The catalog uses it, or it is a food that the catalog lacks. */
   has(word: string): boolean;
   /** The words that begin with it. */
   completions(beginning: string): string[];
-  /** The nearest words to one that the dictionary lacks. */
+  /** What a word that the dictionary lacks almost surely means. */
   corrections(typed: string): string[];
+  /** What it might mean: for offering, never for assuming. */
+  guess(typed: string): string | undefined;
 }
 
 const withNeighboursSwapped = (word: string): string[] =>
@@ -21,19 +25,22 @@ const withNeighboursSwapped = (word: string): string[] =>
     (_, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2)
   );
 
+/** People seldom get the start wrong, and many foods differ there: duckling, dumpling. */
+function near(among: SearchableMap<true>, typed: string, typos: 1 | 2): string[] {
+  const start = typed.slice(0, typos === 1 ? 1 : 3);
+  return [...among.fuzzyGet(typed, typos).keys()].filter((word) => word.startsWith(start));
+}
+
 export function createDictionary(): Dictionary {
   const words = new SearchableMap<true>();
-  const stems = new Set<string>();
-  /** Whole words and their beginnings, so that "brocol" is understood while it is being typed. */
+  const stems = new Set(FOOD_WORDS.map(stemOf));
+  /** So that "brocol" is understood while it is being typed. */
   const beginnings = new SearchableMap<true>();
 
   const completions = (beginning: string): string[] => [...words.atPrefix(beginning).keys()];
 
-  /** People seldom get the first letter wrong, and many foods differ only there. */
-  const near = (among: SearchableMap<true>, typed: string, typos: number): string[] =>
-    [...among.fuzzyGet(typed, typos).keys()].filter((word) => word[0] === typed[0]);
-
   function corrections(typed: string): string[] {
+    if (FOOD_WORDS.some((food) => food.startsWith(typed))) return [];
     const swapped = withNeighboursSwapped(typed).filter((word) => words.has(word));
     if (swapped.length > 0 || typed.length < MIN_TYPO_LENGTH) return swapped;
     const whole = near(words, typed, 1);
@@ -55,5 +62,6 @@ export function createDictionary(): Dictionary {
     has: (word) => stems.has(stemOf(word)),
     completions,
     corrections,
+    guess: (typed) => near(words, typed, typed.length < MIN_TYPO_LENGTH ? 1 : 2)[0],
   };
 }

@@ -4,15 +4,13 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 /** A small icon with its figure, for captions. */
-export function Fact({ icon, text }: { icon: IconName; text?: string }): ReactElement {
+export function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={12} color="muted" />
-      {text !== undefined && (
-        <Text variant="tiny" color="muted" style={styles.text}>
-          {text}
-        </Text>
-      )}
+      <Text variant="tiny" color="muted" style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }

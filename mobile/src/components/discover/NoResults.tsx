@@ -1,5 +1,6 @@
 import { countOf } from '@meal-prep/core/cooking/words';
 import { NO_FILTERS } from '@meal-prep/core/discover/filters';
+import { asksToAvoid } from '@meal-prep/core/discover/search/query';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,7 +21,7 @@ export function NoResults({ browsing, onSearchAll }: Props): ReactElement {
   const { avoidsRecipe } = useAvoidance();
   const elsewhere = found?.recipes.filter((recipe) => !avoidsRecipe(recipe)).length ?? 0;
   const avoided = found?.recipes.length ?? 0;
-  const narrower = found?.narrowerQueries[0];
+  const otherQuery = found?.otherQuery;
   const title = searched ? `No recipes for “${searched}”` : 'No recipes here';
 
   function advise(): Advice {
@@ -38,18 +39,21 @@ export function NoResults({ browsing, onSearchAll }: Props): ReactElement {
         action: { title: 'Search all recipes', onPress: onSearchAll },
       };
     }
-    if (avoided > 0) {
+    if (avoided > 0 || asksToAvoid(searched)) {
       return {
         title,
-        detail: `The foods you avoid hide ${countOf(avoided, 'recipe')}.`,
+        detail:
+          avoided > 0
+            ? `The foods you avoid hide ${countOf(avoided, 'recipe')}.`
+            : 'To leave a food out of every list, avoid it.',
         action: { title: 'Foods I avoid', onPress: () => router.navigate('/avoid') },
       };
     }
-    if (narrower) {
+    if (otherQuery) {
       return {
         title,
-        detail: 'No recipe has all of those words.',
-        action: { title: `Search for “${narrower}”`, onPress: () => setQuery(narrower) },
+        detail: 'Try fewer words or another spelling.',
+        action: { title: `Search for “${otherQuery}”`, onPress: () => setQuery(otherQuery) },
       };
     }
     return {

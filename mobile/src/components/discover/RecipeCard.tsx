@@ -3,10 +3,11 @@ import { countOf, lengthOf } from '@meal-prep/core/cooking/words';
 import { router } from 'expo-router';
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { space } from '@/theme';
+import { colors, corners, space } from '@/theme';
 import { cardStyles } from './cardStyles';
 import { Fact } from './Fact';
 import { QuickAdd } from './QuickAdd';
@@ -33,6 +34,11 @@ export const RecipeCard = memo(function RecipeCard({ recipe, note }: Props): Rea
         style={cardStyles.card}
       >
         <Picture path={recipe.photoUrl} alt="" color={recipe.color} style={cardStyles.picture} />
+        {freezerDays !== null && (
+          <View style={styles.freezes}>
+            <Icon name="snowflake" size={14} />
+          </View>
+        )}
         <View style={cardStyles.caption}>
           <Text variant="label" numberOfLines={3}>
             {recipe.title}
@@ -42,10 +48,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, note }: Props): Rea
             {isKit(recipe) && freezerDays !== null ? (
               <Fact icon="snowflake" text={`Kit, ${countOf(freezerDays, 'day')}`} />
             ) : (
-              <>
-                <Fact icon="fridge" text={countOf(recipe.fridgeDays, 'day')} />
-                {freezerDays !== null && <Fact icon="snowflake" />}
-              </>
+              <Fact icon="fridge" text={countOf(recipe.fridgeDays, 'day')} />
             )}
             {note !== undefined && (
               <Text variant="tiny" color="ok" style={styles.note}>
@@ -62,6 +65,14 @@ export const RecipeCard = memo(function RecipeCard({ recipe, note }: Props): Rea
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
+  freezes: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.sm,
+    padding: space.xs,
+    borderRadius: corners.pill,
+    backgroundColor: colors.surface,
+  },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: 2 },
   note: { width: '100%' },
 });
