@@ -138,7 +138,7 @@ export const sliver = piece(24, 44, (pen, food) => {
 
 export const halfEgg = piece(50, 60, (pen, food) => {
   const shape = oval(60, 46).map(([x, y]) => [x, y * (1 - x / 420)] as const);
-  pen.solid(shape, food.coat ? mix('#fffaf0', food.coat, 0.55) : '#fffaf0', {
+  pen.solid(shape, food.coat ? mix(food.color, food.coat, 0.3) : '#fffaf0', {
     gloss: 0,
     round: 0.25,
   });

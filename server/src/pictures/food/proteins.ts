@@ -55,16 +55,18 @@ export const meatChunk = piece(43, 50, (pen, food) => {
   fibres(pen, food, 25, 15, 3);
 });
 
-export const meatSlice = piece(38, 62, (pen, food) => {
+export const meatSlice = piece(44, 64, (pen, food) => {
   const { random } = pen;
-  const line = spine(58, random.about(20), random.between(4, 9), 8);
-  morsel(pen, food, roughen(random, ribbon(line, tapered(23, 0.3)), 4.5), [44, 15], { round: 0.6 });
+  const line = spine(58, random.about(18), random.between(3, 7), 9);
+  const rippled = (t: number): number => tapered(27, 0.22)(t * 0.9 + 0.05) + Math.sin(t * 19) * 4;
+  const side = food.browned ? shade(crustOf(food.color), 0.12) : undefined;
+  morsel(pen, food, roughen(random, ribbon(line, rippled), 3), [44, 18], { round: 0.5, side });
   pen.fill(
-    move(ribbon(line.slice(1, -1), tapered(4)), 0, -11),
-    mix(food.color, FAT, food.cooked ? 0.4 : 0.8),
+    move(ribbon(line.slice(1, -1), tapered(4.5)), 0, -14),
+    mix(food.color, FAT, food.cooked ? 0.45 : 0.8),
     0.8
   );
-  fibres(pen.at(0, 6), food, 30, 5, 2);
+  fibres(pen.at(0, 4, 1.2), food, 13, 28, 4);
 });
 
 export const pulled = piece(38, 58, (pen, food) => {

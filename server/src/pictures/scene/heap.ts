@@ -1,4 +1,4 @@
-import { average, lighten, shade, WHITE } from '../canvas/color';
+import { average, brightness, lighten, shade, WHITE } from '../canvas/color';
 import {
   arc,
   blob,
@@ -70,6 +70,9 @@ function fittingAngle(random: Random, area: Area, [x, y]: Point, length: number)
   );
 }
 
+/** Small pieces settle on large ones, but a whole portion is laid on top. */
+const prominence = ({ piece }: Placed): number => (piece.radius > 50 ? 1.2 : -piece.radius / 130);
+
 /** One layer of pieces, which covers about the fraction `cover` of the area. */
 export function strew(pen: Pen, area: Area, foods: Food[], cover: number, scale = 1): void {
   const { random } = pen;
@@ -92,11 +95,12 @@ export function strew(pen: Pen, area: Area, foods: Food[], cover: number, scale 
   }
   const layered = placed.map((one) => ({
     ...one,
-    height: random.between(0, 1) - reach(area, one.at) * 0.7 - one.radius / 110,
+    height: random.between(0, 1) - reach(area, one.at) * 0.7 + prominence(one),
   }));
   for (const { food, piece, at } of layered.sort((a, b) => a.height - b.height)) {
+    const color = random.pick([food.color, lighten(food.color, 0.1), shade(food.color, 0.06)]);
     const angle = fittingAngle(random, grow(area, 8), at, piece.length * scale);
-    piece.draw(pen.at(...at, angle, scale * random.between(0.88, 1.12)), food);
+    piece.draw(pen.at(...at, angle, scale * random.between(0.88, 1.12)), { ...food, color });
   }
 }
 
@@ -113,7 +117,7 @@ export function heap(pen: Pen, area: Area, foods: Food[], depths: string, scale 
       ...food,
       browned: false,
       coat: null,
-      color: shade(food.color, 0.16),
+      color: shade(food.color, brightness(food.color) > 0.75 ? 0.13 : 0.22),
     })),
     0.9,
     scale * 1.12
