@@ -2,23 +2,16 @@ import memoize from 'lodash/memoize';
 import type * as z from 'zod/mini';
 import { COLLECTION_NAMES, type Collection, type UserRecord } from '../records/collections';
 import {
-  errorSchema,
   MAX_BODY_BYTES,
   MAX_RECORDS_PER_CALL,
+  ourError,
   pageSchema,
   recordSchema,
   resultsSchema,
+  type Call,
+  type Send,
 } from './protocol';
 import type { Replica } from './replica';
-
-export interface Call {
-  method: 'GET' | 'PUT';
-  path: string;
-  body?: unknown;
-}
-
-/** Makes a call with the owner's token. It rejects when no answer comes. */
-export type Send = (call: Call) => Promise<{ status: number; body: unknown }>;
 
 export type SyncOutcome = 'synced' | 'retry' | 'signed-out';
 
@@ -42,7 +35,6 @@ const answersOf = memoize((collection: Collection) => {
   return { page: pageSchema(record), results: resultsSchema(record) };
 });
 
-/** Only an answer in our own shape is believed: a captive portal can send any status. */
 async function ask<T>(
   send: Send,
   call: Call,
@@ -51,8 +43,8 @@ async function ask<T>(
   const { status, body } = await send(call).catch(() => ({ status: 0, body: undefined }));
   const answer = status === 200 && schema.safeParse(body).data;
   if (answer) return { answer };
-  const error = errorSchema.safeParse(body).data;
-  if (error?.statusCode !== status) throw new Interrupted('retry');
+  const error = ourError({ status, body });
+  if (!error) throw new Interrupted('retry');
   if (status === 401) throw new Interrupted('signed-out');
   if (status < 400 || status >= 500 || status === 408 || status === 429) {
     throw new Interrupted('retry');

@@ -24,6 +24,28 @@ export type SentRecord = z.infer<ReturnType<typeof recordSchema>>;
 
 export const errorSchema = z.object({ statusCode: z.int(), message: z.string() });
 
+export const doneSchema = z.object({ done: z.literal(true) });
+
+export interface Call {
+  method: 'GET' | 'PUT';
+  path: string;
+  body?: unknown;
+}
+
+export interface Answer {
+  status: number;
+  body: unknown;
+}
+
+/** Makes a call with the owner's token. It rejects when no answer comes. */
+export type Send = (call: Call) => Promise<Answer>;
+
+/** Only an error in our own shape is believed: a captive portal can send any status. */
+export function ourError({ status, body }: Answer): z.infer<typeof errorSchema> | undefined {
+  const error = errorSchema.safeParse(body).data;
+  return error?.statusCode === status ? error : undefined;
+}
+
 export interface RecordPage {
   records: SentRecord[];
   /** Once `more` is false, it is the same for all of a user's collections until one changes. */

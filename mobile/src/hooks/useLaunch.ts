@@ -3,7 +3,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { openDevice } from '@/stores/owner';
+import { openAccount } from '@/stores/account';
 import { fonts } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,7 +18,7 @@ export function useLaunch(): boolean {
   });
   const [outcome, setOutcome] = useState<'opened' | Error>();
   useEffect(() => {
-    openDevice().then(() => setOutcome('opened'), setOutcome);
+    openAccount().then(() => setOutcome('opened'), setOutcome);
   }, []);
 
   const settled = outcome !== undefined && (fontsLoaded || fontError !== null);

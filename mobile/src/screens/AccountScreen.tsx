@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccountGroup, DeletionGroup } from '@/components/account/AccountGroup';
 import { ReminderTimeRow } from '@/components/account/ReminderTimeRow';
 import { SavedRecipesGroup } from '@/components/account/SavedRecipesGroup';
 import { PremiumGroup } from '@/components/premium/PremiumGroup';
@@ -10,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 export function AccountScreen(): ReactElement {
   return (
     <Screen scrolls title="Account">
+      <AccountGroup />
       <PremiumGroup />
       <Group title="Settings">
         <GroupRow icon="pot" title="My kitchen" onPress={() => router.push('/kitchen')} />
@@ -22,6 +24,7 @@ export function AccountScreen(): ReactElement {
         <ReminderTimeRow />
       </Group>
       <SavedRecipesGroup />
+      <DeletionGroup />
       <Text variant="small" color="muted">
         The bundled recipes are model-written and have not been tested in a kitchen. Keep days
         follow the USDA’s FoodKeeper, for a fridge at 4 °C and a freezer at −18 °C. Check the labels

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { UpgradePrompt } from '@/components/account/UpgradePrompt';
 import { ChangeMethodSheet } from '@/components/storage/ChangeMethodSheet';
 import { DishCard } from '@/components/storage/DishCard';
 import { PermissionBanner } from '@/components/storage/PermissionBanner';
@@ -29,6 +30,7 @@ export function StorageScreen(): ReactElement {
         <FlashList
           data={dishes}
           extraData={now}
+          ListFooterComponent={UpgradePrompt}
           keyExtractor={({ id }) => id}
           // A new dish that expires first belongs at the top, in view.
           maintainVisibleContentPosition={{ disabled: true }}

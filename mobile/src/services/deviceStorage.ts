@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod/mini';
+import { onOtherTabWrite } from './otherTabs';
 
 /** Every stored value is `{format, value}`. Raise this only with a migration. */
 const FORMAT = 1;
@@ -13,8 +14,11 @@ export interface Shelf {
   read<T>(name: string, schema: z.ZodMiniType<T>): T | undefined;
   /** Rejects if storing fails. Those values then go along with the next write. */
   write(values: [name: string, value: unknown][]): Promise<void>;
-  /** Deletes everything, values kept aside included. */
+  /** Deletes everything, values kept aside included. Later writes to this shelf are ignored. */
   erase(): Promise<void>;
+  /** Calls back with each name that another browser tab writes, once `read` gives its new value. */
+  watch(listener: (name: string) => void): void;
+  stopWatching(): void;
 }
 
 const keysUnder = async (prefix: string): Promise<string[]> =>
@@ -25,6 +29,8 @@ export async function openShelf(shelfName: string): Promise<Shelf> {
   const stored = await AsyncStorage.multiGet(await keysUnder(prefix));
   const texts = new Map(stored.map(([key, text]) => [key.slice(prefix.length), text ?? '']));
   const unsaved = new Map<string, string>();
+  const watchers: (() => void)[] = [];
+  let erased = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   function inTurn(work: () => Promise<void>): Promise<void> {
@@ -56,6 +62,7 @@ export async function openShelf(shelfName: string): Promise<Shelf> {
     },
 
     write(values) {
+      if (erased) return Promise.resolve();
       for (const [name, value] of values) {
         const text = JSON.stringify({ format: FORMAT, value });
         texts.set(name, text);
@@ -64,7 +71,19 @@ export async function openShelf(shelfName: string): Promise<Shelf> {
       return inTurn(flush);
     },
 
+    watch(listener) {
+      const stop = onOtherTabWrite((key, text) => {
+        if (!key.startsWith(prefix)) return;
+        texts.set(key.slice(prefix.length), text);
+        listener(key.slice(prefix.length));
+      });
+      watchers.push(stop);
+    },
+
+    stopWatching: () => watchers.splice(0).forEach((stop) => stop()),
+
     erase() {
+      erased = true;
       texts.clear();
       unsaved.clear();
       return inTurn(async () => AsyncStorage.multiRemove(await keysUnder(prefix)));

@@ -8,6 +8,7 @@ import { useOwner } from './owner';
 import { askBilling } from './premium';
 import { profileOf } from './profile';
 import { useRecords } from './records';
+import { startSync } from './sync';
 import { watchSession } from './sessionWatch';
 
 function scheduleReminders(): void {
@@ -35,6 +36,7 @@ export function startBackgroundWork(): () => void {
   catchUp();
   const stops = [
     startCatalog(),
+    startSync(),
     fetchPicturesAhead(),
     followDishes(),
     watchSession(),

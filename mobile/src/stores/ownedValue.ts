@@ -17,7 +17,11 @@ export function createOwnedValue<T>(
 ): OwnedValue<T> {
   const key = `values/${name}`;
   const useStore = create(() => ({ value: initial }));
-  loadForEachOwner((shelf) => useStore.setState({ value: shelf.read(key, schema) ?? initial }));
+  loadForEachOwner((shelf) => {
+    const load = (): void => useStore.setState({ value: shelf.read(key, schema) ?? initial });
+    load();
+    shelf.watch((changed) => changed === key && load());
+  });
   return {
     useStore,
     get: () => useStore.getState().value,

@@ -11,6 +11,8 @@ export type Owner = z.infer<typeof ownerSchema>;
 
 export const GUEST: Owner = { id: 'guest', email: null };
 
+export const isGuest = (owner: Owner): boolean => owner.id === GUEST.id;
+
 const installSchema = z.object({
   installId: z.string(),
   owner: ownerSchema,
@@ -20,6 +22,8 @@ const installSchema = z.object({
 type Install = z.infer<typeof installSchema>;
 
 export const useOwner = create<Install>(() => ({ installId: '', owner: GUEST, admitted: false }));
+
+type Values = [name: string, value: unknown][];
 
 let deviceShelf: Shelf | undefined;
 let ownerShelf: Shelf | undefined;
@@ -33,7 +37,8 @@ export function loadForEachOwner(load: (shelf: Shelf) => void): void {
   if (ownerShelf) load(ownerShelf);
 }
 
-async function save(shelf: Shelf | undefined, values: [string, unknown][]): Promise<boolean> {
+/** Resolves to whether the values were stored, and tells the user if not. */
+export async function saveOn(shelf: Shelf | undefined, values: Values): Promise<boolean> {
   if (!shelf) throw new Error('Storage is not open yet.');
   try {
     await shelf.write(values);
@@ -46,29 +51,46 @@ async function save(shelf: Shelf | undefined, values: [string, unknown][]): Prom
   }
 }
 
-/** Resolves to whether the values were stored, and tells the user if not. */
-export const saveForOwner = (values: [name: string, value: unknown][]): Promise<boolean> =>
-  save(ownerShelf, values);
+export const saveForOwner = (values: Values): Promise<boolean> => saveOn(ownerShelf, values);
 
-export async function switchOwner(owner: Owner, admitted: boolean): Promise<void> {
+async function show(owner: Owner, admitted: boolean, reopen: boolean): Promise<void> {
   // The same owner keeps the open shelf, which may hold values that could not be stored yet.
-  const shelf =
-    ownerShelf && owner.id === useOwner.getState().owner.id
-      ? ownerShelf
-      : await openOwnerShelf(owner);
+  const kept = !reopen && owner.id === useOwner.getState().owner.id;
+  if (kept) return useOwner.setState({ owner, admitted });
+  const shelf = await openOwnerShelf(owner);
+  ownerShelf?.stopWatching();
+  ownerShelf = shelf;
+  for (const load of loaders) load(shelf);
   useOwner.setState({ owner, admitted });
-  if (shelf !== ownerShelf) {
-    ownerShelf = shelf;
-    for (const load of loaders) load(shelf);
-  }
-  await save(deviceShelf, [['install', useOwner.getState()]]);
+}
+
+export async function switchOwner(
+  owner: Owner,
+  admitted: boolean,
+  reopen = false
+): Promise<boolean> {
+  await show(owner, admitted, reopen);
+  return saveOn(deviceShelf, [['install', useOwner.getState()]]);
+}
+
+/** Deletes all that this phone keeps for the present owner, and goes back to Sign-in. */
+export async function eraseOwner(): Promise<void> {
+  await ownerShelf?.erase();
+  await switchOwner(GUEST, false, true);
 }
 
 /** Opens the last owner's data. Nothing may be read or saved before this resolves. */
 export async function openDevice(): Promise<void> {
-  deviceShelf = await openShelf('device');
-  ownerShelf = undefined;
-  const install = deviceShelf.read('install', installSchema);
+  const shelf = await openShelf('device');
+  deviceShelf?.stopWatching();
+  deviceShelf = shelf;
+  const install = shelf.read('install', installSchema);
   useOwner.setState({ installId: install?.installId ?? uuid.v4() });
-  await switchOwner(install?.owner ?? GUEST, install?.admitted ?? false);
+  await switchOwner(install?.owner ?? GUEST, install?.admitted ?? false, true);
+
+  // Signing in or out in one browser tab does so in all.
+  shelf.watch(() => {
+    const latest = shelf.read('install', installSchema);
+    if (latest) void show(latest.owner, latest.admitted, !latest.admitted);
+  });
 }

@@ -1,5 +1,5 @@
 import type { Rearrangement } from '@meal-prep/core/catalog/rearrangement';
-import type { Book, Feature, Ingredient, Recipe } from '@meal-prep/core/catalog/schema';
+import type { Book, Category, Feature, Ingredient, Recipe } from '@meal-prep/core/catalog/schema';
 import once from 'lodash/once';
 import type { Database, EntryKind, Tables } from '../database/schema';
 import type { PictureLookup } from '../pictures/routes';
@@ -47,6 +47,7 @@ export class CatalogView {
   readonly recipes = this.parsed<Recipe>('recipes');
   readonly ingredients = this.parsed<Ingredient>('ingredients');
   readonly features = this.parsed<Feature>('features');
+  readonly categories = this.parsed<Category>('categories');
   readonly books = this.parsed<Book>('books');
   readonly rearrangements = this.parsed<Rearrangement>('rearrangements');
 }

@@ -4,8 +4,7 @@ import {
   signUpSchema,
   type Credentials,
 } from '@meal-prep/core/account/credentials';
-import { errorSchema } from '@meal-prep/core/sync/protocol';
-import * as z from 'zod/mini';
+import { doneSchema, errorSchema } from '@meal-prep/core/sync/protocol';
 import { hashPassword } from '../accounts/passwords';
 import { revokeToken } from '../accounts/tokens';
 import { createUser, deleteUser, signIn } from '../accounts/users';
@@ -54,7 +53,7 @@ export function signInRoutes(api: Api, { db, now }: Context, triesAMinute: numbe
 }
 
 export function accountRoutes(api: Api, { db }: Context): void {
-  const response = { 200: z.object({ done: z.literal(true) }), '4xx': errorSchema };
+  const response = { 200: doneSchema, '4xx': errorSchema };
   const done = { done: true } as const;
 
   api.post(

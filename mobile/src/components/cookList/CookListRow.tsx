@@ -3,6 +3,7 @@ import type { CookListItem } from '@meal-prep/core/records/collections';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncFlag } from '@/components/account/SyncFlag';
 import { ColorDot } from '@/components/cook/ColorDot';
 import { IconButton } from '@/components/ui/IconButton';
 import { Picture } from '@/components/ui/Picture';
@@ -62,6 +63,7 @@ export function CookListRow({ item, recipe, color }: Props): ReactElement {
           </Wrap>
         </View>
       </View>
+      <SyncFlag collection="cook-list" id={item.id} />
       {recipe && <ShortageBanner recipe={recipe} />}
     </View>
   );

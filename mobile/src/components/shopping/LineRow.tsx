@@ -2,6 +2,7 @@ import { isBought, type Line } from '@meal-prep/core/shopping/lines';
 import { lineName, wordLine } from '@meal-prep/core/shopping/wording';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SyncFlag } from '@/components/account/SyncFlag';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -104,6 +105,7 @@ export const LineRow = memo(function LineRow({
           </View>
         )}
       </SwipeToDelete>
+      <SyncFlag collection="shopping-items" id={lineId} />
       {open && <LineDetails line={line} onEdit={() => onEdit(lineId)} onDelete={remove} />}
     </View>
   );
@@ -118,7 +120,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    minHeight: 56,
+    minHeight: 60,
     paddingVertical: 6,
     paddingRight: space.md,
   },
@@ -132,8 +134,9 @@ const styles = StyleSheet.create({
   },
   name: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   amount: { flexShrink: 1, maxWidth: '100%' },
-  sources: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  note: { paddingLeft: space.xs },
+  sources: { flexGrow: 1, flexShrink: 1, flexBasis: 0, lineHeight: 18 },
+  // One height for both kinds of note, so that checking the rest of a line moves no row.
+  note: { lineHeight: 18 },
   struck: { textDecorationLine: 'line-through' },
   box: {
     width: 26,

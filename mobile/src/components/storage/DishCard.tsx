@@ -4,6 +4,7 @@ import { canRearrange } from '@meal-prep/core/suggestions/rearrange';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SyncFlag } from '@/components/account/SyncFlag';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -75,6 +76,7 @@ export const DishCard = memo(function DishCard({ dish, now, onChangeMethod }: Pr
           />
         )}
       </Wrap>
+      <SyncFlag collection="stored-dishes" id={dish.id} />
     </Card>
   );
 });
