@@ -138,6 +138,6 @@ export const SHAPES = [
   'strawberry',
   'ball',
   'knob',
-  'raisin',
+  'raisin', 'rib', 'small-fish',
 ] as const;
 export type Shape = (typeof SHAPES)[number];
