@@ -138,6 +138,8 @@ export const SHAPES = [
   'strawberry',
   'ball',
   'knob',
-  'raisin', 'rib', 'small-fish',
+  'raisin',
+  'rib',
+  'small-fish',
 ] as const;
 export type Shape = (typeof SHAPES)[number];

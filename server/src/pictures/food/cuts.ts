@@ -120,7 +120,7 @@ export const dollop = piece(46, 50, (pen, food) => {
   dress(pen, { ...food, browned: false }, 30, 26);
 });
 
-/** A small potato, with its cut side up or down. */
+/** A small potato or a fruit, with its cut side up or down. */
 export const halved = piece(40, 48, (pen, food) => {
   const shape = blob(pen.random, 48, 37, 0.07);
   const skin = food.browned ? mix(skinOf(food), crustOf(food.color), 0.4) : skinOf(food);

@@ -19,7 +19,6 @@ import type { Pen } from '../canvas/pen';
 import type { Shape } from '../vocabulary';
 import { dress, piece, skinOf, type Food, type Piece } from './piece';
 
-export const YOLK = '#f7b21e';
 const RADIUS = 40;
 
 /** Draws what a cut shows, over a whole turn or half of one. */

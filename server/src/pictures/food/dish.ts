@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {
   average,
   brightness,
@@ -28,7 +29,7 @@ export interface Dish {
   browned: boolean;
 }
 
-export const MEATS: Shape[] = ['meat', 'mince', 'drumstick', 'sausage', 'rasher'];
+export const MEATS: Shape[] = ['meat', 'mince', 'drumstick', 'sausage', 'rasher', 'rib'];
 export const GRAINS: Shape[] = ['grain', 'bead', 'oat'];
 export const NOODLES: Shape[] = ['noodle', 'thick-noodle'];
 const SCATTERED: Shape[] = ['herb', 'soft-leaf', 'frond', 'seed', 'kernel'];
@@ -37,9 +38,17 @@ const FINE_CUTS: (Cut | null)[] = ['minced', 'grated', 'mashed', 'crumbled', 'di
 
 /** Less than this is a seasoning, not a part of the heap. */
 const SEASONING_GRAMS = 22;
+const BUNCH_GRAMS = 60;
 const PALE_BROTH = '#e9c877';
 
-export const gramsOf = (foods: Food[]): number => foods.reduce((sum, food) => sum + food.grams, 0);
+export const gramsOf = (foods: Food[]): number => sumBy(foods, 'grams');
+
+/** Dry grains, pulses and pasta swell as they cook. */
+const SWELLING: Shape[] = [...GRAINS, ...NOODLES, 'lentil', 'pasta', 'fusilli', 'macaroni'];
+
+/** The room that foods take up, in grams as eaten. */
+export const bulkOf = (foods: Food[]): number =>
+  sumBy(foods, (food) => food.grams * (SWELLING.includes(food.shape) ? 2.4 : 1));
 
 export const isFluid = (food: Food): boolean => FLUIDS.includes(food.shape);
 
@@ -52,8 +61,9 @@ const isSeen = (food: Food): boolean =>
 
 const isGarnish = (food: Food): boolean =>
   food.cut === 'garnish' ||
-  SCATTERED.includes(food.shape) ||
-  (food.grams < SEASONING_GRAMS && ['chilli', 'scallion', 'flake', 'nut'].includes(food.shape));
+  (SCATTERED.includes(food.shape) && food.grams < BUNCH_GRAMS) ||
+  (food.grams < SEASONING_GRAMS &&
+    ['chilli', 'scallion', 'flake', 'nut', 'leaf', 'knob', 'sheet'].includes(food.shape));
 
 /** A spoon of soy sauce or turmeric colours more than a cup of milk, and water not at all. */
 function tintingPower({ id, shape, color, grams }: Food): number {
@@ -77,7 +87,9 @@ const glistening = (color: string): string =>
 
 export function dishOf(foods: Food[], given: string | null): Dish {
   const seen = foods.filter(isSeen).sort((a, b) => b.grams - a.grams);
-  const pieces = seen.filter((food) => !isGarnish(food));
+  // In a dish of nothing else, such as a seed mix, the garnishes are the food.
+  const allGarnish = seen.every(isGarnish) && gramsOf(seen) > gramsOf(foods) / 2;
+  const pieces = allGarnish ? seen : seen.filter((food) => !isGarnish(food));
   const tints = foods
     .filter((food) => !seen.includes(food) && isFluid(food))
     .map((food) => ({ color: food.color, weight: tintingPower(food) }));
@@ -86,7 +98,7 @@ export function dishOf(foods: Food[], given: string | null): Dish {
   return {
     foods,
     solids: pieces.filter((food) => food.grams >= least),
-    garnishes: seen.filter(isGarnish),
+    garnishes: seen.filter((food) => !pieces.includes(food)),
     sauce: glistening(given ?? average([...tints, { color: PALE_BROTH, weight: 25 }])),
     saucy: given !== null || strength > 30 + gramsOf(pieces) / 25,
     given,
@@ -107,8 +119,24 @@ export function coated(food: Food, sauce: string, amount: number): Food {
     film,
     amount * (isGreen(food.color) ? 0.06 : 0.36)
   );
-  return { ...food, color, coat: amount > 0.3 && !isGreen(food.color) ? sauce : null };
+  const skin = food.skin && mix(food.skin, film, amount * 0.25);
+  return { ...food, color, skin, coat: amount > 0.3 && !isGreen(food.color) ? sauce : null };
 }
 
 export const sauced = (dish: Dish, amount: number, foods = dish.solids): Food[] =>
   dish.saucy ? foods.map((food) => coated(food, dish.sauce, amount)) : foods;
+
+/** The heaviest food of these shapes, and all foods of other shapes. */
+export function split(
+  dish: Dish,
+  shapes: Food['shape'][]
+): [base: Food | undefined, others: Food[]] {
+  return [
+    dish.solids.find((food) => shapes.includes(food.shape)),
+    dish.solids.filter((food) => !shapes.includes(food.shape)),
+  ];
+}
+
+/** How much of a base, such as rice, these foods hide. */
+export const coverFor = (others: Food[], dish: Dish): number =>
+  Math.min(0.62, 0.1 + (bulkOf(others) / bulkOf(dish.solids)) * 0.75);

@@ -1,6 +1,7 @@
 import type { Cut, Shape } from '../vocabulary';
 import * as cuts from './cuts';
 import * as discs from './discs';
+import * as fish from './fish';
 import * as greens from './greens';
 import * as herbs from './herbs';
 import { resized, type Food, type Piece } from './piece';
@@ -27,7 +28,7 @@ const ANY_FOOD: Record<Exclude<Cut, 'whole' | 'hidden'>, Piece> = {
   grated: cuts.gratings,
   florets: greens.floret,
   torn: greens.ruffle,
-  flakes: proteins.flake,
+  flakes: fish.flake,
   crumbled: cuts.crumble,
   mashed: cuts.dollop,
   garnish: cuts.bits,
@@ -218,6 +219,8 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
   tortellini: always(staples.tortellini),
   meat: MEAT,
   mince: always(cuts.crumble, { mashed: cuts.crumble }),
+  rib: always(proteins.rib),
+  'small-fish': always(fish.smallFish, { flakes: fish.flake, chunks: fish.fishChunk }),
   drumstick: always(proteins.drumstick, { shreds: proteins.pulled, torn: proteins.pulled }),
   sausage: {
     usual: proteins.sausage,
@@ -237,19 +240,19 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     dice: cuts.dice,
   }),
   fillet: {
-    usual: proteins.fillet,
-    whole: proteins.fillet,
-    halves: resized(proteins.fillet, 0.8),
-    otherwise: proteins.fishChunk,
-    flakes: proteins.flake,
-    torn: proteins.flake,
+    usual: fish.fillet,
+    whole: fish.fillet,
+    halves: resized(fish.fillet, 0.8),
+    otherwise: fish.fishChunk,
+    flakes: fish.flake,
+    torn: fish.flake,
     minced: cuts.crumble,
     crumbled: cuts.crumble,
   },
-  flake: always(proteins.flake, { shreds: proteins.pulled, garnish: staples.slivers }),
-  prawn: always(proteins.prawn, { minced: cuts.crumble, dice: cuts.crumble }),
+  flake: always(fish.flake, { shreds: proteins.pulled, garnish: staples.slivers }),
+  prawn: always(fish.prawn, { minced: cuts.crumble, dice: cuts.crumble }),
   ring: always(discs.hoop),
-  shell: always(proteins.shell),
+  shell: always(fish.shell),
   egg: always(proteins.curd, {
     whole: wholes.egg,
     halves: discs.halfEgg,
@@ -286,7 +289,13 @@ const SHAPE_CUTS: Record<Shape, Cuts> = {
     whole: wholes.citrus,
     ...CHOPPED,
   },
-  fruit: { usual: cuts.chunk, whole: wholes.fruit, slices: cuts.wedge, garnish: cuts.dice },
+  fruit: {
+    usual: cuts.chunk,
+    whole: wholes.fruit,
+    halves: resized(cuts.halved, 1.3),
+    slices: cuts.wedge,
+    garnish: cuts.dice,
+  },
   raisin: always(staples.raisins),
   berry: always(staples.berry),
   olive: always(staples.olives, {

@@ -25,7 +25,7 @@ const STAYS_PALE: Shape[] = [
 ];
 
 const appetising = (color: string): string =>
-  enrich(lighten(color, Math.max(0, 0.5 - brightness(color)) * 0.7), 0.1);
+  enrich(lighten(color, Math.max(0, 0.5 - brightness(color)) * 0.45), 0.1);
 
 export const isHeated = ({ kind }: DrawnStep): boolean =>
   kind === 'stove' || kind === 'oven' || kind === 'microwave';

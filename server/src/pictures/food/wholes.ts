@@ -180,7 +180,7 @@ export const cabbage = piece(70, 72, (pen, food) => {
   );
 });
 
-export const scallion = piece(36, 110, (pen, food) => {
+export const scallion = piece(36, 110, (pen) => {
   for (const angle of [-0.13, 0.12, 0]) {
     pen.at(-20, 0, angle).solid(move(slab(66, 6, 3), 62, 0), shade('#6fb444', Math.abs(angle)), {
       gloss: 0,

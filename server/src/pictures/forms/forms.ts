@@ -1,20 +1,12 @@
 import type { Form } from '../vocabulary';
-import { bake, loaf, muffins, pancakes, pie, squares, wedges } from './baked';
-import {
-  mince,
-  noodles,
-  pasta,
-  pieces,
-  porridge,
-  rice,
-  salad,
-  smooth,
-  soup,
-  stew,
-  type DrawForm,
-} from './loose';
-import { balls, eggs, fillets, patties, riceBalls, skewers, slices, stuffed } from './portions';
-import { dumplings, omelette, rolls, sandwiches, wraps } from './wrapped';
+import { bake, pie } from './baked';
+import { loaf, muffins, omelette, pancakes, squares, wedges } from './cakes';
+import { type DrawForm } from './form';
+import { fillets, skewers, slices } from './joints';
+import { porridge, smooth, soup, stew } from './liquid';
+import { mince, noodles, pasta, pieces, rice, salad } from './loose';
+import { balls, eggs, patties, riceBalls, stuffed } from './portions';
+import { dumplings, rolls, sandwiches, wraps } from './wrapped';
 
 export const DRAW_FORM: Record<Form, DrawForm> = {
   pieces,

@@ -1,4 +1,4 @@
-import { brightness, enrich, lighten, mix, shade, vividness, WHITE } from '../canvas/color';
+import { brightness, enrich, lighten, mix, shade, stain, vividness, WHITE } from '../canvas/color';
 import { around, blob, move, polar, roughen, scaled, times, type Curve } from '../canvas/geometry';
 import type { Finish, Pen } from '../canvas/pen';
 import { blendOf, GRAINS, gramsOf, isFine, sauced, type Dish } from '../food/dish';
@@ -27,7 +27,12 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
       food.shape !== 'liquid' &&
       (isFine(food) || food === dish.solids[0] || !dish.solids.includes(food))
   );
-  const inside = enrich(blendOf(bulk.length > 0 ? bulk : within), 0.15);
+  const blend = blendOf(bulk.length > 0 ? bulk : within);
+  // Black beans and flour average to a grey that no food has.
+  const inside = enrich(
+    brightness(blend) < 0.6 && vividness(blend) < 0.15 ? stain(blend, '#ffa850', 0.5) : blend,
+    0.15
+  );
   const floured = dish.foods.some((food) => food.id.includes('flour'));
   const crumbs = dish.foods.find(
     (food) =>
@@ -138,7 +143,11 @@ export function paper(pen: Pen, area: Area, food: string): void {
 /** What is served beside the portions, and is not in them. */
 export const sidesOf = (dish: Dish, main: Food | undefined = dish.solids[0]): Food[] =>
   dish.solids.filter(
-    (food) => food !== main && !isFine(food) && food.grams >= 70 && pieceOf(food).radius < 70
+    (food) =>
+      food !== main &&
+      !isFine(food) &&
+      food.grams >= (food.shape === 'bulb' ? 250 : 70) &&
+      pieceOf(food).radius < 70
   );
 
 /** What portions lie on: their vegetables, their sauce, or else baking paper. */
@@ -178,7 +187,7 @@ export const hasGravy = (dish: Dish): boolean =>
   gramsOf(dish.foods.filter((food) => food.shape === 'liquid' || food.shape === 'paste')) >= 190;
 
 /** Whether it has a dark, sticky sauce, such as teriyaki or ketchup. */
-export const isGlazed = (dish: Dish): boolean =>
+const isGlazed = (dish: Dish): boolean =>
   gramsOf(
     dish.foods.filter(
       (food) => (food.shape === 'liquid' || food.shape === 'paste') && brightness(food.color) < 0.45

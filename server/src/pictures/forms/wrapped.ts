@@ -18,14 +18,14 @@ import {
 import type { Pen } from '../canvas/pen';
 import { GRAINS, isFine, sauced, type Dish } from '../food/dish';
 import { crustOf, dress, type Food } from '../food/piece';
-import { circle, edgeOf } from '../scene/area';
+import { circle } from '../scene/area';
 import { looseGrains } from '../scene/grains';
 import { colorOf, strew } from '../scene/heap';
 import { inRow, packed, shingled } from '../scene/layouts';
 import { sprinkle } from '../scene/toppings';
 import type { Shape } from '../vocabulary';
-import type { DrawForm } from './loose';
-import { bed, fleck, hasGravy, mixtureOf, moulded, paper, speckle, toast } from './mixture';
+import { type DrawForm } from './form';
+import { bed, fleck, hasGravy, mixtureOf, paper, speckle, toast } from './mixture';
 
 // Dishes with a filling inside something else.
 
@@ -213,29 +213,4 @@ export const sandwiches: DrawForm = (pen, area, dish) => {
     });
     fleck(one, { rx: 88, ry: 13, power: 4 }, dish.garnishes, 14, 4);
   });
-};
-
-export const omelette: DrawForm = (pen, area, dish) => {
-  const eggs = dish.foods.find((food) => food.shape === 'egg');
-  const mixture = { ...mixtureOf(dish), glaze: null, browned: false };
-  const color = eggs?.color ?? mixture.inside;
-  paper(pen, area, color);
-  // Rolled, and sliced to show its layers.
-  packed(pen, area, 'medium', (one) => {
-    const shape = roughen(pen.random, edgeOf({ rx: 86, ry: 102, power: 2.8 }, 0, 20), 2);
-    moulded(
-      one,
-      shape,
-      { rx: 58, ry: 74, power: 3 },
-      { ...mixture, outside: color },
-      { round: 0.3, side: mix(color, crustOf(color), 0.45) }
-    );
-    one.line(
-      along(30, (t) => polar(t * 15, 6 + t * 58, 10 + t * 72)),
-      mix(color, crustOf(color), 0.5),
-      3.5,
-      0.7
-    );
-  });
-  sprinkle(pen, area, dish.garnishes, 0.5);
 };

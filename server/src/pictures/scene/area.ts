@@ -7,7 +7,7 @@ export interface Area {
   rx: number;
   ry: number;
   power: number;
-  /** In a pan, where no baking paper goes. */
+  /** In a pan or a bag, where no baking paper goes. */
   unlined?: boolean;
   /** In a jar, which is seen from the side. */
   upright?: boolean;

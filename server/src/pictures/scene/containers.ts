@@ -169,7 +169,7 @@ const bag: Holder = (pen, { glaze }, filling) => {
     9
   );
   inked(flat, film, '#eef6f7', 10);
-  filling(flat.at(0, 38), { rx: 270, ry: 224, power: 5 });
+  filling(flat.at(0, 38), { rx: 270, ry: 224, power: 5, unlined: true });
   flat.fill(film, WHITE, 0.08);
   flat.fill(
     [

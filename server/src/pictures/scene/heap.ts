@@ -15,6 +15,7 @@ import {
 } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
 import type { Random } from '../canvas/random';
+import { bulkOf } from '../food/dish';
 import type { Food, Piece } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
 import {
@@ -78,7 +79,7 @@ export function strew(pen: Pen, area: Area, foods: Food[], cover: number, scale 
   const { random } = pen;
   // Small pieces are drawn on top, where a little of them goes a long way.
   const share = (food: Food): number =>
-    food.grams ** (food.shape === 'bulb' ? 0.6 : 0.7) * Math.min(42, pieceOf(food).radius);
+    bulkOf([food]) ** (food.shape === 'bulb' ? 0.6 : 0.7) * Math.min(42, pieceOf(food).radius);
   const total = foods.reduce((sum, food) => sum + share(food), 0) || 1;
   const placed: Placed[] = [];
   for (const food of [...foods].sort((a, b) => pieceOf(b).radius - pieceOf(a).radius)) {
