@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { openAccount } from '@/stores/account';
+import { startCatalog } from '@/stores/catalog';
 import { fonts } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,6 +21,8 @@ export function useLaunch(): boolean {
   useEffect(() => {
     openAccount().then(() => setOutcome('opened'), setOutcome);
   }, []);
+  // Before the fonts are in, so that the first screen has its recipes.
+  useEffect(() => (outcome === 'opened' ? startCatalog() : undefined), [outcome]);
 
   const settled = outcome !== undefined && (fontsLoaded || fontError !== null);
   useEffect(() => {

@@ -1,7 +1,6 @@
 import { wantedReminders } from '@meal-prep/core/storage/reminders';
 import { onForeground } from '@/services/foreground';
 import { keepShellOffline } from '@/services/offlineShell';
-import { startCatalog } from './catalog';
 import { fetchPicturesAhead } from './catalogPictures';
 import { followOpenedNotices, renewNotices, setNotices } from './notices';
 import { useOwner } from './owner';
@@ -35,7 +34,6 @@ export function startBackgroundWork(): () => void {
   keepShellOffline();
   catchUp();
   const stops = [
-    startCatalog(),
     startSync(),
     fetchPicturesAhead(),
     followDishes(),

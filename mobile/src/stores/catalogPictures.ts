@@ -33,6 +33,7 @@ function fetchMissing(): void {
 
 /** Keeps the pictures of the recipes on To Cook on the phone, for a kitchen with no signal. */
 export function fetchPicturesAhead(): () => void {
+  fetchMissing();
   const stops = [
     useCatalogStore.subscribe(fetchMissing),
     useRecords.subscribe((now, before) => {

@@ -38,6 +38,12 @@ function readWord(index: SearchIndex, word: string): Term {
   return { text: word, corrected: false, readings: splitsOf(index, word) };
 }
 
+/** A term that was not understood, as the word that it might be. */
+export function guessAt(index: SearchIndex, term: Term): Term {
+  const guess = term.readings.length === 0 && index.dictionary.guess(term.text);
+  return guess ? termOf(guess, [guess]) : term;
+}
+
 /** The longest run of the first words that is one food ("spring onion") or one word ("meat balls"). */
 function readPhrase(index: SearchIndex, words: string[]): [term: Term, length: number] | undefined {
   for (let length = Math.min(LONGEST_NAME, words.length); length > 1; length--) {

@@ -2,7 +2,7 @@ import intersection from 'lodash/intersection';
 import type { Ingredient, Recipe } from '../../catalog/schema';
 import { withDerivatives } from '../avoid';
 import { rankBy } from '../rank';
-import { readQuery, type Term } from './query';
+import { guessAt, readQuery, type Term } from './query';
 import type { Food, SearchIndex } from './searchIndex';
 
 /** A word in the title outweighs any two found elsewhere. */
@@ -84,11 +84,10 @@ const matching = (index: SearchIndex, terms: Term[]): Recipe[] =>
   );
 
 function otherQueryFor(index: SearchIndex, terms: Term[]): string | null {
-  const guessed = terms.map(({ text }) =>
-    index.dictionary.has(text) ? text : (index.dictionary.guess(text) ?? text)
-  );
-  const candidates = [guessed.join(' '), ...terms.map(({ text }) => text)];
-  return candidates.find((query) => matching(index, readQuery(index, query)).length > 0) ?? null;
+  const guessed = terms.map((term) => guessAt(index, term));
+  const candidates = [guessed, ...terms.map((term) => [term])];
+  const found = candidates.find((some) => matching(index, some).length > 0);
+  return found ? textOf(found) : null;
 }
 
 /** A query without words finds every recipe. */
