@@ -66,7 +66,7 @@ export class Beam {
     yield this.best;
   }
 
-  /** Finds a first plan greedily. At a dead end it goes back, further and wider each time. */
+  /** Finds a first plan greedily. At a dead end it goes back, each time further, wider and warier. */
   *dive(maxEffort: number): Slices {
     const { layer } = this;
     const trail = [this.root];
@@ -78,6 +78,7 @@ export class Beam {
       let drafts = [layer.copyOf(trail[trail.length - 1])];
       while (this.isUnfinished(drafts) && this.effort < maxEffort) {
         if (trail.length > deadEnd + SETBACK) width = 1;
+        this.bounds.caution = deadEnd > 0 ? width : 0;
         drafts = yield* this.advance(drafts, width);
         if (drafts.length > 0) trail.push(layer.copyOf(drafts[0]));
       }
@@ -89,6 +90,7 @@ export class Beam {
       for (const draft of trail.splice(kept)) layer.discard(draft);
       width *= 2;
     }
+    this.bounds.caution = 0;
     yield this.best;
   }
 

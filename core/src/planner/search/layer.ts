@@ -1,4 +1,3 @@
-import { T } from './bounds';
 import { Draft } from './draft';
 import { MARKS } from './marks';
 import type { Problem } from './problem';
@@ -86,7 +85,7 @@ export class Layer {
       const repeats = seen.get(draft.holdsFingerprint) ?? 0;
       seen.set(draft.holdsFingerprint, repeats + 1);
       // clz32 gives a whole logarithm, which is the same on every engine.
-      draft.rank += (T.niche ?? REPEAT_PENALTY) * (31 - Math.clz32(repeats + 1));
+      draft.rank += REPEAT_PENALTY * (31 - Math.clz32(repeats + 1));
     }
     drafts.sort(byRank);
   }

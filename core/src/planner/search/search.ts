@@ -1,5 +1,5 @@
 import { Beam, type Slices } from './beam';
-import { LATE_COST, T } from './bounds';
+import { LATE_COST } from './bounds';
 import type { Draft } from './draft';
 import { Layer } from './layer';
 import { outlookEffort, outlookOf } from './outlook';
@@ -13,9 +13,11 @@ const RULES = [
   { keepsBoardOrder: false, ceiling: Infinity },
 ];
 
+/** Each pass is this much wider than the one before, and the last takes what is left. */
 const WIDENING = 3;
+const LEAST_WIDENING = 1.5;
 /** The share of the budget that ever wider passes may take. The rest goes on proposed queues. */
-const WIDENING_SHARE = 0.5;
+const WIDENING_SHARE = 0.6;
 const QUEUE_WIDTH = 5;
 /** While there is no plan at all, the search goes on for this many budgets and a little more. */
 const OVERRUN = 2;
@@ -36,14 +38,15 @@ function followed(problem: Problem, layer: Layer): Draft | undefined {
 function* improve(beam: Beam, budget: number): Slices {
   const { problem, outlook, layer } = beam;
   const queues = new Queues(problem, outlook);
-  const share = queues.exist ? (T.share ?? WIDENING_SHARE) : 1;
+  const share = queues.exist ? WIDENING_SHARE : 1;
   const allowance = (): number => (beam.best ? budget : OVERRUN * budget + LEAST_OVERRUN);
 
   yield* beam.dive(queues.exist ? allowance() / 2 : allowance());
-  let lastPass = beam.effort;
-  for (let width = WIDENING; !beam.exhausted; width *= WIDENING) {
+  for (let width = 1, lastPass = beam.effort; !beam.exhausted;) {
     const before = beam.effort;
-    if (before + WIDENING * lastPass > share * allowance()) break;
+    const affordable = (share * allowance() - before) / lastPass;
+    if (affordable < LEAST_WIDENING) break;
+    width = Math.ceil(width * (affordable < 2 * WIDENING ? affordable : WIDENING));
     yield* beam.pass(width);
     lastPass = beam.effort - before;
   }
@@ -55,13 +58,12 @@ function* improve(beam: Beam, budget: number): Slices {
     yield beam.best;
     if (!narrowed) continue;
     const trial = new Beam(problem, narrowed, layer, beam.ceiling);
-    for (const plan of trial.pass(T.lw ?? QUEUE_WIDTH)) {
+    for (const plan of trial.pass(QUEUE_WIDTH)) {
       if (plan) beam.offer(plan);
       yield beam.best;
     }
     effort += trial.effort;
   }
-  T.log?.(0, beam);
 }
 
 /** Yields the best plan so far, if there is one, after each slice of work. */
