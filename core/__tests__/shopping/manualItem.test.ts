@@ -54,9 +54,9 @@ describe('known items', () => {
   ]);
 
   test.each([
-    ['But', ['butter', 'butternut squash', 'salted butter']],
-    ['eggp', ['aubergine']],
-    ['creme', ['crème fraîche']],
+    ['But', ['Butter', 'Butternut squash', 'Salted butter']],
+    ['eggp', ['Aubergine']],
+    ['creme', ['Crème fraîche']],
     ['bin', ['Bin bags']],
     ['utter', []],
     ['water', []],

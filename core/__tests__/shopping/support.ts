@@ -1,6 +1,6 @@
 import { additionChanges } from '@meal-prep/core/cookList/cookList';
 import { applyChange } from '@meal-prep/core/records/edit';
-import { recordSchema } from '@meal-prep/core/records/recordSchema';
+import { COLLECTIONS } from '@meal-prep/core/records/collections';
 import {
   clearCheckedChanges,
   deleteChange,
@@ -47,11 +47,6 @@ export const recipe = (id, amounts, baseServings = 2) => ({
   })),
 });
 
-const SCHEMAS = {
-  'cook-list': recordSchema('cook-list'),
-  'shopping-items': recordSchema('shopping-items'),
-};
-
 /** One phone's records, driven as the app drives them. Every write must fit its schema. */
 export function phoneWith(...queued) {
   const state = {
@@ -67,12 +62,9 @@ export function phoneWith(...queued) {
     save(changes) {
       for (const change of changes) {
         const records = change.collection === 'cook-list' ? state.cookList : state.items;
-        records.set(
-          change.id,
-          SCHEMAS[change.collection].parse(
-            applyChange(records.get(change.id), change, ++now, 'phone')
-          )
-        );
+        const record = applyChange(records.get(change.id), change, ++now, 'phone');
+        COLLECTIONS[change.collection].fields.parse(record);
+        records.set(change.id, record);
       }
       return phone;
     },

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
+import upperFirst from 'lodash/upperFirst';
 import type { Ingredient } from '../catalog/schema';
 import type { Aisle } from '../catalog/vocabulary';
 import type { ShoppingItem } from '../records/collections';
@@ -29,7 +30,7 @@ export function knownItems(
   const listed = [...ingredients]
     .filter((ingredient) => ingredient.bought)
     .map(({ id, name, otherNames, aisle }) => ({
-      name,
+      name: upperFirst(name),
       aisle,
       ingredientId: id,
       keys: [name, ...otherNames].map(foldName),

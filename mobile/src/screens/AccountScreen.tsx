@@ -4,6 +4,7 @@ import { AccountGroup, DeletionGroup } from '@/components/account/AccountGroup';
 import { ReminderTimeRow } from '@/components/account/ReminderTimeRow';
 import { SavedRecipesGroup } from '@/components/account/SavedRecipesGroup';
 import { PremiumGroup } from '@/components/premium/PremiumGroup';
+import { MeasuresRow } from '@/components/shopping/MeasuresRow';
 import { Group, GroupRow } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -21,6 +22,7 @@ export function AccountScreen(): ReactElement {
           title="Aisle order"
           onPress={() => router.push('/aisle-order')}
         />
+        <MeasuresRow />
         <ReminderTimeRow />
       </Group>
       <SavedRecipesGroup />

@@ -7,6 +7,7 @@ import { ShoppingList } from '@/components/shopping/ShoppingList';
 import { ShopProgress } from '@/components/shopping/ShopProgress';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useLine } from '@/hooks/useShoppingList';
 import { rebuildShoppingList, shareShoppingList } from '@/stores/shopping';
 import { showToast } from '@/stores/toast';
@@ -26,7 +27,11 @@ export function ShoppingScreen(): ReactElement {
   const item = line?.manual ? line : undefined;
   return (
     <Screen
-      title="Shopping"
+      title={
+        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          Shopping
+        </Text>
+      }
       actions={
         <>
           <IconButton
