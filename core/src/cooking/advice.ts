@@ -79,7 +79,8 @@ function fridgeNote(session: CookSession, { steps, nextIndex }: Forecast, index:
   const text = leavesRawFood(steps[index])
     ? `Cover ${food} and keep it on the fridge’s bottom shelf until it is needed.`
     : `Spread ${food} out to cool, then keep it in the fridge until it is needed.`;
-  return { topic: 'fridge', text };
+  const afterwards = index === nextIndex && isHandsOn(steps[index].kind);
+  return { topic: 'fridge', text: afterwards ? `After this step: ${text}` : text };
 }
 
 const doubtNote = (session: CookSession, { steps, spans }: Forecast, index: number): Note => ({
@@ -112,9 +113,9 @@ export function adviceFor(session: CookSession, outlook: Forecast, index: number
   if (index === nextIndex) {
     const inDoubt = rawFoodInDoubt(session, outlook);
     before.unshift(...inDoubt.map((raw) => doubtNote(session, outlook, raw)));
+    // Next takes these as done, so they stand first, where they cannot be missed.
     for (const due of dueForFridge(session, outlook))
-      if (!inDoubt.includes(due))
-        (due === index ? after : before).push(fridgeNote(session, outlook, due));
+      if (!inDoubt.includes(due)) before.push(fridgeNote(session, outlook, due));
   }
   if (!isResting(step, steps) && usesFoodFromFridge(session, steps, index))
     before.push({

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { create } from 'zustand';
 import { createOwnedValue } from './ownedValue';
 
-/** The one session. A finished one stays until the next, for its chill timers. */
+/** The one session. A finished one stays for as long as its chill timers run. */
 export const cookSession = createOwnedValue('cook-session', z.nullable(sessionSchema), null);
 
 /** When the session last changed, which may be since the screen's clock last ticked. */

@@ -5,7 +5,7 @@ import { soundAlarm } from '@/services/alarm';
 import { onForeground } from '@/services/foreground';
 import { runInSlices } from '@/services/slices';
 import { askToNotify, setNotices } from './notices';
-import { changeSession, cookSession } from './session';
+import { changeSession, cookSession, sessionUnderWay, setSession } from './session';
 
 const TICK_MS = 1000;
 
@@ -35,8 +35,9 @@ export function watchSession(): () => void {
     if (timers.some((timer) => ringsBetween(timer, checkedAt, now))) soundAlarm();
     checkedAt = now;
     replanIfDue(now);
-    const underWay = (cookSession.get()?.state ?? 'finished') !== 'finished';
-    if (underWay || timers.some(({ endsAt }) => endsAt > now)) ticker = setTimeout(tick, TICK_MS);
+    if (sessionUnderWay() || timers.some(({ endsAt }) => endsAt > now))
+      ticker = setTimeout(tick, TICK_MS);
+    else if (cookSession.get()) setSession(null);
   }
 
   function stop(): void {
