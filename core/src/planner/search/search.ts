@@ -18,7 +18,7 @@ const WIDENING = 3;
 const LEAST_WIDENING = 1.5;
 /** The share of the budget that ever wider passes may take. The rest goes on proposed queues. */
 const WIDENING_SHARE = 0.6;
-const QUEUE_WIDTH = 5;
+const QUEUE_WIDTH = 10;
 /** While there is no plan at all, the search goes on for this many budgets and a little more. */
 const OVERRUN = 2;
 const LEAST_OVERRUN = 500_000;
