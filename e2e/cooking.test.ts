@@ -19,7 +19,11 @@ async function kitchenWith(recipeIds: string[], { premium = true } = {}) {
   await enterAsGuest(page);
   if (premium) await subscribe(page);
   await queueRecipes(page, recipeIds);
-  const pass = (minutes: number) => page.clock.setFixedTime((now += minutes * 60_000));
+  /** The phone is locked for this long, and then unlocked. */
+  async function pass(minutes: number) {
+    await page.clock.setFixedTime((now += minutes * 60_000));
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
   return { page, pass };
 }
 

@@ -19,7 +19,7 @@ export const isCooked = (session: CookSession, now: number): boolean =>
   keptDishes(session).every(({ recipe }) => (doneAt(session, recipe.id) ?? Infinity) <= now);
 
 /** Their time to chill passed unconfirmed, so only the cook knows whether they are safe. */
-export const dishesInDoubt = (session: CookSession, now: number): Dish[] =>
+const dishesInDoubt = (session: CookSession, now: number): Dish[] =>
   session.dishes.filter((dish) => now >= (chillBy(session, dish) ?? Infinity));
 
 export const canFinish = (session: CookSession, now: number): boolean =>

@@ -9,7 +9,7 @@ import { WASH_MINUTES, washingAdvice } from '../planner/washing';
 import type { Menu } from './session';
 import { countOf, listOf, tallyTools, toolName } from './words';
 
-export const LANES = ['Hands', 'Microwave', 'Oven', 'Waiting'] as const;
+const LANES = ['Hands', 'Microwave', 'Oven', 'Waiting'] as const;
 
 export interface Lane {
   name: (typeof LANES)[number];

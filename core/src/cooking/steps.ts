@@ -5,7 +5,7 @@ import type { StepRef } from '../planner/types';
 import { washingAdvice, type Washing } from '../planner/washing';
 import type { CookSession, Dish, SessionStep, Span } from './session';
 
-export const sameStep = (a: StepRef, b: StepRef): boolean =>
+const sameStep = (a: StepRef, b: StepRef): boolean =>
   a.recipeId === b.recipeId && a.stepOrder === b.stepOrder;
 
 export const recipesOf = ({ dishes }: CookSession): Recipe[] => dishes.map(({ recipe }) => recipe);
