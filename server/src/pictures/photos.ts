@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import sharp from 'sharp';
+import { OperatorError } from '../errors';
 import { encode } from './encode';
 import { SIZES, type Size, type StoredPhoto } from './source';
 
@@ -7,7 +8,7 @@ const MAX_MEGABYTES = 30;
 const MAX_MEGAPIXELS = 64;
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-export class PhotoError extends Error {
+export class PhotoError extends OperatorError {
   constructor(
     readonly file: string,
     readonly reason: string

@@ -77,7 +77,10 @@ export const blendOf = (foods: Food[]): string =>
   average(
     foods.map((food) => ({
       color: food.color,
-      weight: food.id === 'water' ? 0 : food.grams + (isFluid(food) ? tintingPower(food) / 2 : 0),
+      weight:
+        food.id === 'water'
+          ? 0
+          : food.grams + (isFluid(food) || food.cut === 'hidden' ? tintingPower(food) / 2 : 0),
     }))
   );
 

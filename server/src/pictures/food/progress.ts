@@ -1,7 +1,7 @@
 import { brightness, enrich, lighten } from '../canvas/color';
 import type { DrawnStep, Subject } from '../source';
 import type { Shape } from '../vocabulary';
-import { type Cut } from '../vocabulary';
+import { type Cut, type Form } from '../vocabulary';
 import type { Food } from './piece';
 
 const BROWNING =
@@ -9,6 +9,7 @@ const BROWNING =
 
 /** The accent colour of these is a stalk, which is thrown away. */
 const STALKED: Shape[] = ['pepper', 'chilli', 'tomato'];
+const MELTING: Shape[] = ['egg', 'cheese', 'block'];
 const STAYS_PALE: Shape[] = [
   'leaf',
   'herb',
@@ -33,8 +34,11 @@ export const isHeated = ({ kind }: DrawnStep): boolean =>
 export const textOf = (steps: DrawnStep[]): string => steps.map(({ text }) => text).join(' ');
 
 /** Some cuts are made after the cooking, so they show only once a step has named them. */
-function cutSoFar({ shape, cut }: Food, said: string): Cut | null {
-  if (cut === 'mashed') return /mash|crush|blend|blitz/i.test(said) ? cut : null;
+function cutSoFar({ shape, cut, grams }: Food, said: string, form: Form): Cut | null {
+  const pureed = /mash|crush|blend|blitz|pur[ée]e/i.test(said);
+  if (cut === 'mashed') return pureed ? cut : null;
+  if (cut === 'hidden' && form === 'smooth' && grams > 90 && !pureed && !MELTING.includes(shape))
+    return null;
   if (shape === 'egg' && /shells/i.test(said))
     return /peel.*(halve|quarter|slice|chop|mash)/i.test(said) ? cut : 'whole';
   if (shape !== 'meat' && shape !== 'fillet' && shape !== 'drumstick') return cut;
@@ -65,7 +69,7 @@ export class Progress {
     const history = this.history(step);
     return this.foods(history)
       .filter((food) => held.has(food.id))
-      .map((food) => ({ ...food, cut: cutSoFar(food, textOf(history)) }));
+      .map((food) => ({ ...food, cut: cutSoFar(food, textOf(history), this.subject.form) }));
   }
 
   finished(): Food[] {

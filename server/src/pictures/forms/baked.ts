@@ -33,7 +33,7 @@ function blister(pen: Pen, area: Area, color: string): void {
   speckle(pen, shrink(area, 0.88), shade(crustOf(color), 0.2), 34, 8, 0.5);
 }
 
-function meltedCheese(pen: Pen, area: Area, { color }: Food, cooked: boolean): void {
+function meltedCheese(pen: Pen, area: Area, { color, cooked }: Food): void {
   const { random } = pen;
   const melted = mix(color, '#fbe3a0', 0.4);
   const places = spread(random, shrink(area, 0.76), 112, 0.4);
@@ -135,7 +135,7 @@ export const bake: DrawForm = (pen, area, dish) => {
     );
   else {
     strew(pen, grow(area, -6), under, 1.15, 1.2);
-    if (cheese) meltedCheese(pen, area, cheese, dish.cooked);
+    if (cheese) meltedCheese(pen, area, cheese);
     else if (dish.cooked) blister(pen, area, base);
     if (cheese) strew(pen, shrink(area, 0.85), under, 0.14, 1.1);
     if (crumbs) strew(pen, shrink(area, 0.9), [{ ...crumbs, shape: 'crumb' }], 0.45, 1.3);

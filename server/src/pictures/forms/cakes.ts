@@ -17,6 +17,7 @@ import {
   TURN,
 } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
+import { Random } from '../canvas/random';
 import { gramsOf, isFine, type Dish } from '../food/dish';
 import { crustOf, type Food } from '../food/piece';
 import { pieceOf } from '../food/pieceOf';
@@ -172,7 +173,13 @@ export const loaf: DrawForm = (pen, area, dish) => {
 
 export const muffins: DrawForm = (pen, area, dish) => {
   const batter = batterOf(dish);
-  const cases = pen.random.pick(['#fbf4e4', '#b9824f', '#e9a79a', '#9cc3cf']);
+  // The same in every picture of the recipe.
+  const cases = new Random(dish.foods[0]?.id ?? '').pick([
+    '#fbf4e4',
+    '#b9824f',
+    '#e9a79a',
+    '#9cc3cf',
+  ]);
   packed(pen, area, 'medium', (one) => {
     one.solid(scalloped(98, 18, 3), cases, { lift: 8, round: 0, gloss: 0, edge: 1 });
     one.line(

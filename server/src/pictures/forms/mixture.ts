@@ -25,7 +25,9 @@ export function mixtureOf(dish: Dish, apart: Food[] = []): Mixture {
     (food) =>
       food.grams > 40 &&
       food.shape !== 'liquid' &&
-      (isFine(food) || food === dish.solids[0] || !dish.solids.includes(food))
+      (isFine(food) ||
+        (food === dish.solids[0] && food.shape !== 'berry' && food.shape !== 'raisin') ||
+        !dish.solids.includes(food))
   );
   const blend = blendOf(bulk.length > 0 ? bulk : within);
   // Black beans and flour average to a grey that no food has.

@@ -1,5 +1,5 @@
 import { lighten, mix, WHITE } from '../canvas/color';
-import { blob, dot, times, TURN } from '../canvas/geometry';
+import { blob, dot, roughen, times, TURN } from '../canvas/geometry';
 import type { Pen } from '../canvas/pen';
 import { GRAINS, gramsOf, isFine, isFluid, NOODLES, sauced, type Dish } from '../food/dish';
 import { smooth, soup, stew } from '../forms/liquid';
@@ -32,9 +32,10 @@ function inWater(pen: Pen, area: Area, dish: Dish): void {
 
 /** A dough, a batter or seasoned mince. */
 function mixed(pen: Pen, area: Area, dish: Dish): void {
-  const { inside, flecks } = mixtureOf(dish);
+  const { flecks, ...mixture } = mixtureOf(dish);
+  const inside = mix(mixture.inside, dish.given ?? mixture.inside, 0.6);
   const top = shrink(area, 0.8);
-  pen.solid(blob(pen.random, area.rx * 0.94, area.ry * 0.94, 0.05, 26), inside, {
+  pen.solid(roughen(pen.random, edgeOf(area, -8, 30), 6), inside, {
     round: 0.22,
     gloss: 0.2,
   });

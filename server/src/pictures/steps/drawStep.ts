@@ -60,10 +60,11 @@ const FORMING_WORDS: Partial<Record<Form, RegExp>> = {
 
 /** The dish so far. It takes the editor's colour once its sauce is mostly there. */
 function dishSoFar(subject: Subject, foods: Food[], finished: Food[]): Dish {
-  const tinted = (all: Food[]): number =>
-    gramsOf(all.filter((food) => isFluid(food) && food.id !== 'water'));
-  const nearlyAll =
-    tinted(foods) > tinted(finished) * 0.7 && gramsOf(foods) > gramsOf(finished) * 0.5;
+  const has = (fraction: number, test: (food: Food) => boolean): boolean => {
+    const counted = (food: Food): boolean => food.id !== 'water' && test(food);
+    return gramsOf(foods.filter(counted)) > gramsOf(finished.filter(counted)) * fraction;
+  };
+  const nearlyAll = has(0.7, isFluid) && has(0.5, () => true);
   return dishOf(foods, nearlyAll && foods.some((food) => food.cooked) ? subject.color : null);
 }
 
@@ -117,7 +118,7 @@ export function drawStep(pen: Pen, subject: Subject, step: DrawnStep): void {
   const finished = progress.finished();
   const dish = dishSoFar(subject, foods, finished);
   const formed =
-    gramsOf(foods) > gramsOf(finished) * 0.45 &&
+    gramsOf(foods) > gramsOf(finished) * 0.35 &&
     (FORMING_WORDS[subject.form]?.test(textOf(history)) ?? false);
   const holder = holderOf(step, formed);
   const onHob =
