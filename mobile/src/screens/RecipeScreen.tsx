@@ -1,6 +1,7 @@
 import type { Recipe } from '@meal-prep/core/catalog/schema';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ShortageBanner } from '@/components/cookList/ShortageBanner';
 import { RecipeSkeleton } from '@/components/discover/Skeletons';
 import { Unavailable } from '@/components/discover/Unavailable';
 import { AvoidedWarning } from '@/components/recipe/AvoidedWarning';
@@ -30,6 +31,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
       footer={<RecipeActions recipe={recipe} servings={servings} />}
     >
       <AvoidedWarning recipe={recipe} />
+      <ShortageBanner recipe={recipe} />
       <RecipeHero recipe={timed} />
       <Ingredients recipe={recipe} servings={servings} onChangeServings={setServings} />
       <Steps recipe={timed} servings={servings} />
