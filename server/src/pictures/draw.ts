@@ -12,7 +12,7 @@ import type { Subject } from './source';
 import { drawStep } from './steps/drawStep';
 
 /** Part of every picture's address. Raise it whenever the drawings change. */
-export const DRAWING_VERSION = 1;
+export const DRAWING_VERSION = 2;
 
 /** Stands in for the drawing while it loads. */
 export function placeholderColor(subject: Subject): string {
