@@ -23,7 +23,7 @@ export function AccountGroup(): ReactElement {
         <>
           <GroupRow icon="user" title={email} />
           <SyncStatus />
-          <GroupRow icon="log-out" title="Sign out" onPress={signOut} />
+          <GroupRow icon="log-out" title="Sign out" onPress={() => void signOut()} />
         </>
       )}
     </Group>
@@ -38,7 +38,7 @@ export function DeletionGroup(): ReactElement {
         icon="trash-2"
         color="expired"
         title={email === null ? 'Delete guest data' : 'Delete account'}
-        onPress={deleteAccount}
+        onPress={() => void deleteAccount()}
       />
     </Group>
   );
