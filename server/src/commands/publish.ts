@@ -1,10 +1,13 @@
 import countBy from 'lodash/countBy';
+import { addPictures } from '../pictures/publish';
 import { readSoundCatalog } from '../publishing/folder';
 import { publishCatalog } from '../publishing/publish';
 import { withDatabase, type Settings } from '../settings';
 
 export async function check(folder: string): Promise<void> {
   const { recipes, ingredients, features, books } = await readSoundCatalog(folder);
+  // Photos are decoded only here and on publishing.
+  for (const recipe of recipes) await addPictures(recipe);
   const counts = Object.entries({ recipes, ingredients, features, books }).map(
     ([kind, entries]) => `${kind} ${entries.length}`
   );

@@ -1,11 +1,15 @@
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
+import memoize from 'lodash/memoize';
 import { OperatorError, reasonOf } from '../errors';
 import { migrate } from './migrations';
 import type { Database, Tables } from './schema';
 
 export type DatabaseLocation = { url: string } | { file: string };
+
+/** Longer statements are bulk ones, whose text differs with the number of rows. */
+const LONGEST_KEPT_SQL = 400;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'meal-prep.sqlite');
 
@@ -30,7 +34,14 @@ function sqliteDialect(file: string): Dialect {
   database.pragma('foreign_keys = ON');
   // A deleted account must not linger in free pages.
   database.pragma('secure_delete = ON');
-  return new AtomicSqliteDialect({ database });
+  const prepare = (sql: string): Sqlite.Statement => database.prepare(sql);
+  const prepareOnce = memoize(prepare);
+  return new AtomicSqliteDialect({
+    database: {
+      prepare: (sql) => (sql.length <= LONGEST_KEPT_SQL ? prepareOnce(sql) : prepare(sql)),
+      close: () => database.close(),
+    },
+  });
 }
 
 async function postgresDialect(connectionString: string): Promise<Dialect> {
