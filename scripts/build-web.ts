@@ -41,8 +41,7 @@ buildSync({
   },
 });
 
-if (!process.env.QUICK)
-  for (const { name, bytes } of files.filter((file) => /\.(js|css|ttf)$/.test(file.name))) {
-    writeFileSync(path.join(folder, `${name}.br`), brotliCompressSync(bytes));
-    writeFileSync(path.join(folder, `${name}.gz`), gzipSync(bytes, { level: 9 }));
-  }
+for (const { name, bytes } of files.filter((file) => /\.(js|css|ttf)$/.test(file.name))) {
+  writeFileSync(path.join(folder, `${name}.br`), brotliCompressSync(bytes));
+  writeFileSync(path.join(folder, `${name}.gz`), gzipSync(bytes, { level: 9 }));
+}

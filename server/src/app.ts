@@ -18,6 +18,7 @@ import { accountRoutes, signInRoutes } from './routes/accounts';
 import { catalogRoutes } from './routes/catalog';
 import { recordRoutes } from './routes/records';
 import { serviceRoutes } from './routes/service';
+import { suggestionRoutes } from './routes/suggestions';
 
 export interface AppOptions {
   db: Database;
@@ -59,6 +60,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
   const context: Context = { db, catalog, now, limitPublicCalls };
   serviceRoutes(api, context);
   catalogRoutes(api, context);
+  suggestionRoutes(api, context);
   signInRoutes(api, context, rateLimits.signIn);
   await withToken(api, context, (signedIn) => {
     accountRoutes(signedIn, context);

@@ -3,15 +3,16 @@ import { onForeground } from '@/services/foreground';
 
 /** The time, renewed on each whole period of the clock and on returning to the app. */
 export function useNow(periodMs: number): number {
-  const [now, setNow] = useState(() => Date.now());
+  // An object, so that the next tick is set even when the clock has not moved.
+  const [tick, setTick] = useState(() => ({ now: Date.now() }));
   useEffect(() => {
-    const renew = (): void => setNow(Date.now());
+    const renew = (): void => setTick({ now: Date.now() });
     const timeout = setTimeout(renew, periodMs - (Date.now() % periodMs));
     const stopWatching = onForeground(renew);
     return () => {
       clearTimeout(timeout);
       stopWatching();
     };
-  }, [now, periodMs]);
-  return now;
+  }, [tick, periodMs]);
+  return tick.now;
 }

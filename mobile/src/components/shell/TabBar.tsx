@@ -23,6 +23,14 @@ export function TabBar({ state, navigation, insets }: Props): ReactElement {
     'to-cook': useCookList().length,
     shopping: useLeftToBuy(),
   };
+
+  function open(route: string): void {
+    // A list listens for this to scroll to its top.
+    const target = state.routes.find(({ name }) => name === route)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(route);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, title, icon }) => {
@@ -34,7 +42,7 @@ export function TabBar({ state, navigation, insets }: Props): ReactElement {
             role="tab"
             aria-label={title}
             aria-selected={selected}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => open(route)}
             style={styles.tab}
           >
             <View>
