@@ -1,4 +1,4 @@
-const { transformSync } = require('esbuild');
+const esbuild = require('esbuild');
 
 // Babel's React Native preset would slow the planner's tests several times over.
 module.exports = {
@@ -7,7 +7,7 @@ module.exports = {
    * @param {string} sourcefile
    */
   process: (source, sourcefile) =>
-    transformSync(source, {
+    esbuild.transformSync(source, {
       sourcefile,
       loader: 'ts',
       format: 'cjs',
