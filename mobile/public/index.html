@@ -23,10 +23,6 @@
       #root {
         display: flex;
       }
-      /* Else Chrome's own swipe goes back too, and skips a screen. */
-      #root * {
-        overscroll-behavior-x: none;
-      }
       /* A covered screen keeps its layout, or its lists measure nothing and lose their place. */
       #root div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;

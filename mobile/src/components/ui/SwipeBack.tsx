@@ -1,5 +1,7 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, PanResponder, Platform, StyleSheet } from 'react-native';
+import { holdBrowserSwipe } from './browserSwipe';
 
 const EDGE_WIDTH = 48;
 const START_DISTANCE = 12;
@@ -13,6 +15,8 @@ interface Props {
 /** A swipe from the left edge. The native stack has its own on iOS only. */
 export function SwipeBack({ onBack, children }: Props): ReactElement {
   const [shift] = useState(() => new Animated.Value(0));
+  const focused = useIsFocused();
+  useEffect(() => (focused ? holdBrowserSwipe(EDGE_WIDTH) : undefined), [focused]);
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
