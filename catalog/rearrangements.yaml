@@ -849,11 +849,21 @@
     - Fry a sliced clove of garlic in oil, then add the greens, chopped, and the spaghetti.
     - Toss over the heat until all is 74 °C in the centre. Eat at once.
 
+- id: salad-on-cream-cheese-toast
+  title: Salad on cream cheese toast
+  minutes: 5
+  suits: [salad]
+  except: [soup, fruit, pasta, noodles, rice, bread]
+  staples: [bread, cream-cheese]
+  steps:
+    - Toast the bread and spread with cream cheese.
+    - Drain the cold salad, pile it on top and eat at once.
+
 - id: salad-pitta
   title: Salad pitta
   minutes: 5
   suits: [salad]
-  except: [sweet, soup, pasta, noodles, rice, bread]
+  except: [soup, fruit, pasta, noodles, rice, bread]
   staples: [pitta-bread, hummus]
   steps:
     - Toast a pitta, split it and spread with hummus.
