@@ -12,10 +12,10 @@
     - spaghetti-frittata
     - spanakopita
     - arayes-meat-stuffed-pitta
-    - banana-bread
     - pumpkin-and-cream-cheese-salad
     - japchae
     - sekihan-red-bean-rice
+    - celeriac-remoulade
 
 - id: japanese-dishes-to-keep
   title: Japanese Dishes to Keep
@@ -25,6 +25,7 @@
   recipeIds:
     - nikujaga
     - carrot-shirishiri-with-tuna
+    - mackerel-tatsuta
     - miso-cured-tofu-spread
     - harusame-glass-noodle-salad
     - japanese-mushroom-rice
@@ -32,7 +33,6 @@
     - asazuke-lightly-pickled-cabbage
     - matcha-pound-cake
     - bonito-and-sesame-furikake
-    - sweet-simmered-shiitake
 
 - id: vegetables-first
   title: Vegetables First
@@ -44,8 +44,8 @@
     - caponata
     - nepali-potato-and-sesame-salad
     - furofuki-daikon-with-miso-sauce
-    - celeriac-remoulade
     - izakaya-salted-cabbage
+    - sweet-simmered-shiitake
     - shibazuke-style-aubergine-pickle
     - sunomono-cucumber-and-wakame
     - cauliflower-with-tahini-and-pomegranate

@@ -40,8 +40,8 @@
     - cold-soba-salad-with-edamame
     - pasta-e-ceci
     - baked-falafel
+    - tofu-with-grated-turnip
     - ribollita-bread-and-kale-soup
-    - yaki-udon-with-mushrooms
 
 - id: one-cabbage-several-dishes
   title: One cabbage, several dishes
@@ -73,14 +73,14 @@
 
 - id: warm-up-with-ginger
   title: Warm up with ginger
-  description: One session puts ginger into four dishes, with the work spread across the hob and the microwave.
+  description: One session puts ginger into four dishes, with the work spread across the oven, the hob and the microwave.
   startsAt: 2026-02-05
   endsAt: 2026-03-08
   yearly: true
   oneSession: true
   recipeIds:
-    - kung-pao-chicken
-    - ginger-steamed-fish
+    - matsukaze-chicken-loaf
+    - ginger-simmered-chicken-livers
     - steamed-aubergine-with-ginger
     - yamagata-chopped-vegetable-relish
 
@@ -97,7 +97,7 @@
     - chilli-con-carne
     - peposo-peppered-beef
     - coq-au-vin
-    - squid-stewed-with-peas
+    - buta-daikon
 
 - id: a-sack-of-potatoes
   title: A sack of potatoes
@@ -129,15 +129,15 @@
 
 - id: leeks-in-late-winter
   title: Leeks in late winter
-  description: These four dishes all use leeks, and the cooking is shared between the hob and the microwave.
+  description: These four dishes all use leeks, and the cooking is shared between the oven, the hob and the microwave.
   startsAt: 2026-03-05
   endsAt: 2026-04-05
   yearly: true
   oneSession: true
   recipeIds:
+    - matsukaze-chicken-loaf
     - niku-miso
     - tofu-pouches-with-leek-miso
-    - wakame-and-garlic-stir-fry
     - leeks-in-vinegar-miso
 
 - id: breakfast-is-ready
@@ -179,9 +179,9 @@
     - spinach-and-corn-butter-saute
     - green-beans-in-sesame-dressing
     - ohitashi-dashi-soaked-greens
+    - wakame-and-garlic-stir-fry
     - broccoli-with-wasabi-dressing
     - pak-choi-and-fried-tofu-simmer
-    - spinach-and-egg-nori-rolls
 
 - id: a-big-bag-of-spinach
   title: A big bag of spinach
@@ -192,8 +192,8 @@
   oneSession: true
   recipeIds:
     - japchae
-    - spinach-and-corn-butter-saute
     - spinach-and-egg-nori-rolls
+    - spinach-and-corn-butter-saute
     - shiraae-mashed-tofu-salad
 
 - id: eggs-for-spring
@@ -206,10 +206,10 @@
     - spanish-potato-tortilla
     - carrot-shirishiri-with-tuna
     - spaghetti-frittata
-    - kuku-sabzi-herb-omelette
+    - crab-omelette
     - korean-steamed-egg
+    - okonomiyaki
     - oyakodon
-    - onigirazu-rice-sandwiches
 
 - id: a-box-of-eggs
   title: A box of eggs
@@ -233,10 +233,10 @@
   recipeIds:
     - sri-lankan-sour-black-pepper-tuna
     - prawn-saganaki-with-feta
+    - mackerel-tatsuta
     - sea-bass-in-acqua-pazza
     - salmon-flakes-for-rice
     - kerala-fish-molee
-    - mackerel-escabeche
     - sardine-kabayaki
 
 - id: a-bunch-of-spring-onions
@@ -248,7 +248,7 @@
   oneSession: true
   recipeIds:
     - tsukune
-    - steamed-pork-patty
+    - nitsuke-sea-bass
     - aubergine-agebitashi
     - yamagata-chopped-vegetable-relish
 
@@ -260,12 +260,12 @@
   yearly: true
   recipeIds:
     - endless-peppers-with-tuna
-    - harusame-glass-noodle-salad
-    - sweet-potato-rice
-    - matcha-pound-cake
+    - lotus-root-and-edamame-salad
     - bonito-and-sesame-furikake
-    - garlic-pepper-edamame
-    - tamagoyaki-rolled-omelette
+    - mince-stuffed-shiitake
+    - salmon-nanbanzuke
+    - german-potato-japanese-style
+    - miso-pork-and-aubergine
 
 - id: bright-with-lemon
   title: Bright with lemon
@@ -275,9 +275,9 @@
   yearly: true
   oneSession: true
   recipeIds:
-    - greek-lemon-chicken-and-potatoes
-    - chraime-spicy-tomato-fish
-    - hummus
+    - chicken-tikka-pieces
+    - south-indian-lemon-rice
+    - nepali-potato-and-sesame-salad
     - black-olive-tapenade
 
 - id: quick-then-outdoors
@@ -288,7 +288,7 @@
   yearly: true
   recipeIds:
     - microwave-dhokla
-    - lotus-root-and-edamame-salad
+    - harusame-glass-noodle-salad
     - nori-paste-for-rice
     - negi-shio-spring-onion-sauce
     - celeriac-remoulade
@@ -320,8 +320,8 @@
     - arayes-meat-stuffed-pitta
     - ensaladilla-potato-and-tuna-salad
     - farinata-chickpea-pancake
+    - tofu-hambagu-with-edamame
     - cauliflower-with-tahini-and-pomegranate
-    - chicken-and-cucumber-with-plum-dressing
 
 - id: peas-from-the-freezer
   title: Peas from the freezer
@@ -344,12 +344,12 @@
   yearly: true
   recipeIds:
     - daikon-and-tuna-salad
-    - celery-with-pickled-plum
-    - bang-bang-chicken
+    - chicken-and-cucumber-with-plum-dressing
     - potato-matchsticks-with-vinegar
     - dashi-soaked-tomatoes
     - japanese-corn-coleslaw
     - hiyashi-chuka-cold-noodle-box
+    - pumpkin-and-cream-cheese-salad
 
 - id: cool-with-cucumber
   title: Cool with cucumber
@@ -400,12 +400,12 @@
   yearly: true
   recipeIds:
     - miso-cured-tofu-spread
-    - nepali-potato-and-sesame-salad
+    - japanese-potato-salad
     - sweetcorn-and-butter-rice
     - puttanesca-sauce
+    - garlic-pepper-edamame
     - leeks-vinaigrette
     - cypriot-bulgur-and-tomato-pilaf
-    - mangetout-set-in-egg
 
 - id: too-many-courgettes
   title: Too many courgettes
@@ -429,9 +429,9 @@
   recipeIds:
     - italian-meatballs-in-tomato-sauce
     - shibazuke-style-aubergine-pickle
+    - yakiniku-beef-and-peppers
     - baingan-bharta-mashed-aubergine
-    - trapanese-almond-and-tomato-pesto
-    - endless-peppers-with-tuna
+    - chraime-spicy-tomato-fish
     - ratatouille
     - courgettes-with-mint-and-vinegar
 
@@ -472,7 +472,7 @@
   oneSession: true
   recipeIds:
     - aubergine-parmigiana
-    - aubergine-agebitashi
+    - fukujinzuke-curry-pickles
     - steamed-aubergine-with-ginger
     - shibazuke-style-aubergine-pickle
 
@@ -484,22 +484,22 @@
   yearly: true
   recipeIds:
     - tortellini-and-pesto-salad
+    - kuku-sabzi-herb-omelette
     - amritsari-gram-flour-fish
     - microwave-shumai
     - beef-bulgogi
     - teriyaki-chicken-and-broccoli
     - chikuzenni
-    - bifana-garlic-pork
 
 - id: a-jar-of-sesame-seeds
   title: A jar of sesame seeds
-  description: One session puts sesame seeds into four dishes, with the work spread across the hob and the microwave.
+  description: One session puts sesame seeds into four dishes, with the work spread across the oven, the hob and the microwave.
   startsAt: 2026-09-03
   endsAt: 2026-10-04
   yearly: true
   oneSession: true
   recipeIds:
-    - tofu-dengaku
+    - nagoya-peppery-wings
     - spicy-simmered-shirataki
     - kinpira-carrot-and-parsnip
     - celery-with-pickled-plum
@@ -539,13 +539,13 @@
   endsAt: 2026-10-25
   yearly: true
   recipeIds:
+    - mabo-harusame
     - beef-lasagne
     - lamb-and-orzo-youvetsi
-    - pasta-with-broccoli-and-anchovy
-    - gnocchi-alla-sorrentina
-    - spaghetti-frittata
+    - napolitan-spaghetti
     - yaki-udon-with-mushrooms
-    - pasta-e-ceci
+    - hoto-stew
+    - pasta-with-broccoli-and-anchovy
 
 - id: autumn-mushrooms
   title: Autumn mushrooms
@@ -555,10 +555,10 @@
   yearly: true
   oneSession: true
   recipeIds:
+    - hambagu-in-mushroom-sauce
     - mushroom-barley-risotto
     - mushroom-do-pyaza
     - marinated-mushrooms-with-oregano
-    - tom-kha-mushroom-soup
 
 - id: roots-and-squash
   title: Roots and squash
@@ -567,13 +567,13 @@
   endsAt: 2026-11-08
   yearly: true
   recipeIds:
-    - pumpkin-and-cream-cheese-salad
-    - furofuki-daikon-with-miso-sauce
+    - sweet-potato-rice
+    - pumpkin-with-minced-chicken-sauce
     - carrot-and-ginger-dressing
     - beetroot-borani-yoghurt-dip
-    - chickpea-and-sweet-potato-stew
     - daikon-steaks-with-garlic-butter
     - pumpkin-croquettes
+    - celeriac-remoulade
 
 - id: chickpeas-from-the-cupboard
   title: Chickpeas from the cupboard
@@ -616,6 +616,21 @@
     - baingan-bharta-mashed-aubergine
     - baba-ganoush
 
+- id: pork-for-dark-evenings
+  title: Pork for dark evenings
+  description: Pork dishes to cook ahead and warm through on a November night.
+  startsAt: 2026-11-05
+  endsAt: 2026-12-06
+  yearly: true
+  recipeIds:
+    - tonteki
+    - kakuni
+    - bifana-garlic-pork
+    - caldo-verde-kale-soup
+    - mapo-tofu
+    - sausage-and-fennel-ragu
+    - char-siu
+
 - id: a-jar-of-cumin
   title: A jar of cumin
   description: These four dishes all use ground cumin, and the cooking is shared between the oven, the hob and the microwave.
@@ -640,9 +655,22 @@
     - bobotie-curried-mince-bake
     - dauphinoise-potatoes
     - musakhan-sumac-chicken-and-onions
-    - rosemary-focaccia
     - spanakopita
-    - farinata-chickpea-pancake
+    - beef-lasagne
+    - baked-vegetable-samosas
+
+- id: a-block-of-butter
+  title: A block of butter
+  description: One session puts butter into four dishes, with the work spread across the oven, the hob and the microwave.
+  startsAt: 2026-11-26
+  endsAt: 2026-12-27
+  yearly: true
+  oneSession: true
+  recipeIds:
+    - butter-soy-scallops-and-corn
+    - cod-and-potato-in-butter-soy
+    - mini-prawn-and-broccoli-gratins
+    - mushrooms-in-ponzu-butter
 
 - id: something-sweet-to-share
   title: Something sweet to share
@@ -652,12 +680,12 @@
   yearly: true
   recipeIds:
     - carrot-halwa
+    - matcha-pound-cake
     - pumpkin-and-adzuki-itokoni
     - mitarashi-dango
     - coconut-ladoo
     - daigaku-imo-candied-sweet-potato
     - mushipan-steamed-cakes
-    - dorayaki-red-bean-pancakes
 
 - id: plenty-of-garlic
   title: Plenty of garlic
@@ -669,8 +697,8 @@
   recipeIds:
     - gigantes-baked-butter-beans
     - spanish-garlic-chicken
-    - skordalia-garlic-potato-dip
-    - ajo-blanco-chilled-almond-soup
+    - loubieh-green-beans-in-tomato
+    - gazpacho
 
 - id: cook-now-rest-at-new-year
   title: Cook now, rest at New Year
@@ -680,12 +708,12 @@
   yearly: true
   recipeIds:
     - chicken-lemon-and-olive-tagine
-    - beef-shigureni
-    - kakuni
-    - thai-basil-pork
-    - gyudon
-    - goan-prawn-balchao
-    - caldo-verde-kale-soup
+    - beef-nihari
+    - squid-stewed-with-peas
+    - misir-wat-spiced-lentils
+    - sambar-lentil-and-vegetable-stew
+    - rajma-kidney-bean-curry
+    - chicken-jalfrezi
 
 - id: a-net-of-onions
   title: A net of onions

@@ -238,7 +238,6 @@
   suits: [meat-pieces, tofu]
   except:
     [
-      sweet,
       pickle,
       soup,
       salad,
@@ -254,6 +253,8 @@
       stew,
       creamy,
       tomato-sauce,
+      cake,
+      oats,
       dip,
     ]
   staples: [rice, water, onion, soy-sauce, sugar, egg]
@@ -269,7 +270,6 @@
   suits: [meat-pieces, tofu, shredded]
   except:
     [
-      sweet,
       pickle,
       soup,
       salad,
@@ -285,6 +285,8 @@
       stew,
       creamy,
       tomato-sauce,
+      cake,
+      oats,
       dip,
     ]
   staples: [egg-noodles, water, cabbage, vegetable-oil, soy-sauce]
@@ -299,7 +301,6 @@
   suits: [meat-pieces, patties]
   except:
     [
-      sweet,
       pickle,
       soup,
       salad,
@@ -315,6 +316,8 @@
       stew,
       creamy,
       tomato-sauce,
+      cake,
+      oats,
       dip,
     ]
   staples: [flour-tortilla, lettuce, plain-yoghurt, vegetable-oil]
@@ -419,7 +422,6 @@
   suits: [fish-pieces]
   except:
     [
-      sweet,
       pickle,
       soup,
       salad,
@@ -435,6 +437,8 @@
       stew,
       creamy,
       tomato-sauce,
+      cake,
+      oats,
       dip,
     ]
   staples: [potato, water, plain-flour, vegetable-oil]
@@ -449,7 +453,6 @@
   suits: [fish-pieces]
   except:
     [
-      sweet,
       pickle,
       soup,
       salad,
@@ -465,6 +468,8 @@
       stew,
       creamy,
       tomato-sauce,
+      cake,
+      oats,
       dip,
     ]
   staples: [basmati-rice, water, frozen-peas, butter, curry-powder]
@@ -478,7 +483,22 @@
   minutes: 22
   suits: [fish-pieces]
   except:
-    [sweet, pickle, soup, salad, rice, grains, pasta, noodles, bake, bread, dumplings, mash, dip]
+    [
+      pickle,
+      soup,
+      salad,
+      rice,
+      grains,
+      pasta,
+      noodles,
+      bake,
+      bread,
+      dumplings,
+      mash,
+      cake,
+      oats,
+      dip,
+    ]
   staples: [potato, sweetcorn, vegetable-stock, milk]
   steps:
     - Simmer a diced potato in 200 ml vegetable stock for 12 minutes, until soft.
