@@ -1,6 +1,7 @@
 import * as wording from '@meal-prep/core/shopping/wording';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
+import { refreshCatalog } from '@/stores/catalog';
 import { launchApp, launchAsGuest, press, setUpServer } from './support/app';
 
 jest.mock('@meal-prep/core/shopping/wording', () => {
@@ -17,7 +18,13 @@ test('a check redraws its own row only, survives a restart, and is left out of t
   await launchApp('/shopping');
   await screen.findByRole('checkbox', { name: /^Chicken/ });
 
-  const drawn = jest.mocked(wording.wordLine).mockClear();
+  // The list draws its first rows over several frames, and the catalog refreshes behind it.
+  await act(() => refreshCatalog());
+  const drawn = jest.mocked(wording.wordLine);
+  do {
+    drawn.mockClear();
+    await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  } while (drawn.mock.calls.length > 0);
   await press(/^Broccoli/, 'checkbox');
   expect(drawn.mock.calls.map(([line]) => line.name)).toEqual(['broccoli']);
 
